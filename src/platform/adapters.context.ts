@@ -1,0 +1,13 @@
+import { createContext, useContext } from 'react';
+
+import type { PlatformAdapters } from './adapters.interface';
+
+export const AdaptersContext = createContext<PlatformAdapters | null>(null);
+
+export function useAdapters(): PlatformAdapters {
+  const adapters = useContext(AdaptersContext);
+  if (adapters === null) {
+    throw new Error('useAdapters requires an AdaptersContext provider');
+  }
+  return adapters;
+}
