@@ -1,0 +1,6 @@
+from dev_server.seed.logins import SeedUsers
+from wardiya.core.context import AppContext
+
+
+async def seed_dues(context: AppContext, users: SeedUsers) -> None:
+    """Add the missing demo dues data."""

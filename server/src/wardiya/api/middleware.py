@@ -1,0 +1,43 @@
+"""ASGI middleware."""
+
+from starlette.responses import JSONResponse
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from wardiya.core.clock import get_now
+from wardiya.core.errors import ErrorResponse
+
+SERVER_TIME_HEADER = "x-server-time"
+
+
+class ServerTimeMiddleware:
+    """Adds the server's clock, in epoch milliseconds, to every response.
+
+    The app derives its clock offset from the header, and treats a response without it as coming
+    from a captive portal or a proxy.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_time(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                header = (SERVER_TIME_HEADER.encode(), b"%d" % (get_now().timestamp() * 1000))
+                message["headers"] = [*message.get("headers", []), header]
+            await send(message)
+
+        await self.app(scope, receive, send_with_time)
+
+
+class RequireTlsMiddleware:
+    """Refuses instead of redirecting, because a redirected request has already exposed its body."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope.get("scheme") in ("http", "ws"):
+            error = ErrorResponse(code="tls_required", message="Connect with https or wss")
+            await JSONResponse(error.model_dump(), 403)(scope, receive, send)
+        else:
+            await self.app(scope, receive, send)

@@ -1,0 +1,14 @@
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+
+from wardiya.core.schemas import ApiModel, QueuedBody
+
+
+@dataclass(frozen=True)
+class QueuedWrite:
+    """An endpoint that `POST /sync` also calls, with `session`, `principal` and `body`."""
+
+    endpoint: Callable[..., Awaitable[ApiModel]]
+    body_model: type[QueuedBody]
+    path_parameter: str | None = None
+    """Name of the endpoint's parameter that receives the item's `targetId`."""

@@ -1,0 +1,53 @@
+import click
+import uvicorn
+
+from wardiya.commands.runner import load_settings, report_errors, run_with_context
+from wardiya.core.jobs import run_job
+from wardiya.core.migrations import upgrade_database
+from wardiya.scheduler import JOBS
+
+_FILE_PATH = click.Path(exists=True, dir_okay=False)
+
+
+@click.command("migrate")
+def migrate_database() -> None:
+    """Upgrade the database to this release's schema."""
+    with report_errors():
+        upgrade_database(load_settings().database_url)
+
+
+@click.command("serve")
+@click.option("--host", default="127.0.0.1", show_default=True)
+@click.option("--port", default=8443, show_default=True)
+@click.option("--workers", default=1, show_default=True, type=click.IntRange(min=1))
+@click.option("--ssl-certfile", type=_FILE_PATH)
+@click.option("--ssl-keyfile", type=_FILE_PATH)
+def serve_api(
+    host: str, port: int, workers: int, ssl_certfile: str | None, ssl_keyfile: str | None
+) -> None:
+    """Serve over TLS, or behind a proxy in FORWARDED_ALLOW_IPS that reports HTTPS."""
+    settings = load_settings()
+    if workers > 1 and settings.redis_url is None:
+        raise click.ClickException(f"--workers={workers} requires REDIS_URL")
+    uvicorn.run(
+        "wardiya.main:create_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        ssl_certfile=ssl_certfile,
+        ssl_keyfile=ssl_keyfile,
+        # Query strings contain account references.
+        access_log=False,
+        ws_per_message_deflate=False,
+    )
+
+
+@click.command("run-job")
+@click.argument("name", type=click.Choice(sorted(JOBS)))
+def run_named_job(name: str) -> None:
+    """Run one of the periodic jobs once."""
+    run_with_context(lambda context: run_job(context, JOBS[name]))
+
+
+COMMANDS = [migrate_database, serve_api, run_named_job]

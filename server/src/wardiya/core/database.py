@@ -1,0 +1,76 @@
+"""Transactions, and the realtime actions that follow their commit."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
+from contextlib import asynccontextmanager
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+
+from wardiya.core.errors import NotFoundError
+from wardiya.core.models import Entity
+from wardiya.core.realtime import Realtime, ServerEvent
+from wardiya.core.settings import Settings
+
+EntityT = TypeVar("EntityT", bound=Entity)
+CommitAction = Callable[[Realtime], Awaitable[None]]
+
+_COMMIT_ACTIONS_KEY = "commit_actions"
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+class Database:
+    def __init__(self, settings: Settings, realtime: Realtime) -> None:
+        self.engine = create_async_engine(
+            build_engine_url(settings.database_url),
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            hide_parameters=True,
+            connect_args={"options": "-c timezone=UTC"},
+        )
+        self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self._realtime = realtime
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Commit when the block ends, or roll back when it raises."""
+        async with self._create_session() as session:
+            yield session
+            await self.commit_transaction(session)
+
+    async def commit_transaction(self, session: AsyncSession) -> None:
+        await session.commit()
+        for action in session.info.pop(_COMMIT_ACTIONS_KEY, []):
+            await action(self._realtime)
+
+    async def roll_back_transaction(self, session: AsyncSession) -> None:
+        await session.rollback()
+        session.info.pop(_COMMIT_ACTIONS_KEY, None)
+
+
+def run_after_commit(session: AsyncSession, action: CommitAction) -> None:
+    session.info.setdefault(_COMMIT_ACTIONS_KEY, []).append(action)
+
+
+def emit_after_commit(session: AsyncSession, event: ServerEvent, rooms: Sequence[str]) -> None:
+    run_after_commit(session, lambda realtime: realtime.emit_event(event, rooms))
+
+
+async def load_entity(
+    session: AsyncSession, model: type[EntityT], entity_id: UUID, *, for_update: bool = False
+) -> EntityT:
+    """Return the row with `entity_id`, or raise NotFoundError."""
+    entity = await session.get(
+        model,
+        entity_id,
+        # FOR NO KEY UPDATE does not block inserts of rows that reference this one.
+        with_for_update={"of": model, "key_share": True} if for_update else None,
+        populate_existing=for_update,
+    )
+    if entity is None:
+        raise NotFoundError(model.__name__, entity_id)
+    return entity

@@ -1,0 +1,62 @@
+import enum
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from wardiya.core.models import Entity
+from wardiya.core.rules import CURRENCY, MAX_FARE_AMOUNT
+
+
+class FareMethod(enum.StrEnum):
+    CARD = "card"
+    CASH = "cash"
+    POSTPAID = "postpaid"
+
+
+class FareStatus(enum.StrEnum):
+    PAID = "paid"
+    PENDING = "pending"
+    SETTLED = "settled"
+
+
+class Fare(Entity):
+    __tablename__ = "fares"
+    __table_args__ = (
+        CheckConstraint(f"amount > 0 AND amount <= {MAX_FARE_AMOUNT}", name="amount_in_range"),
+        CheckConstraint("(method = 'postpaid') = (account_key IS NOT NULL)", name="account"),
+        CheckConstraint("(method = 'postpaid') = (status <> 'paid')", name="status"),
+        CheckConstraint("status <> 'settled' OR voided_at IS NULL", name="settled_not_voided"),
+        UniqueConstraint("driver_id", "local_id"),
+    )
+
+    trip_id: Mapped[UUID] = mapped_column(ForeignKey("trips.id"), index=True)
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"))
+    method: Mapped[FareMethod]
+    amount: Mapped[Decimal]
+    currency: Mapped[str] = mapped_column(default=CURRENCY)
+    status: Mapped[FareStatus]
+    account_ref: Mapped[str | None]
+    account_key: Mapped[str | None]
+    """`account_ref` without separators. Fares with equal keys belong to one account."""
+    created_at: Mapped[datetime]
+    """Time of the ride, not of the sync."""
+    local_id: Mapped[str]
+    voided_at: Mapped[datetime | None]
+    void_reason: Mapped[str | None]
+
+
+class FareVoid(Entity):
+    """A request to void a fare. It also applies to a fare that syncs later."""
+
+    __tablename__ = "fare_voids"
+    __table_args__ = (Index(None, "driver_id", "fare_local_id"),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    fare_local_id: Mapped[str]
+    reason: Mapped[str]
+    recorded_at: Mapped[datetime]

@@ -1,0 +1,65 @@
+"""Assembly of the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+import socketio
+from fastapi import FastAPI
+from starlette.middleware.gzip import GZipMiddleware
+from starlette.types import ASGIApp
+
+from wardiya.api.error_handlers import register_error_handlers
+from wardiya.api.message_sockets import register_message_handlers
+from wardiya.api.middleware import RequireTlsMiddleware, ServerTimeMiddleware
+from wardiya.api.routers import ROUTERS
+from wardiya.api.sockets import register_connection_handler
+from wardiya.core.context import AppContext, create_context
+from wardiya.core.errors import ErrorResponse
+from wardiya.core.settings import Settings
+from wardiya.scheduler import create_scheduler
+
+
+@asynccontextmanager
+async def _manage_lifespan(api: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = api.state.context
+    scheduler = create_scheduler(context)
+    if api.state.runs_jobs:
+        scheduler.start()
+    yield
+    if scheduler.running:
+        scheduler.shutdown()
+    await context.database.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the HTTP API, not yet bound to a context."""
+    api = FastAPI(
+        title="Wardiya",
+        version=version("wardiya"),
+        lifespan=_manage_lifespan,
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    api.add_middleware(GZipMiddleware, minimum_size=2000, compresslevel=1)
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def bind_api(api: FastAPI, context: AppContext, *, runs_jobs: bool = True) -> ASGIApp:
+    """Return the application that serves `api` and Socket.IO with the resources of `context`."""
+    api.state.context = context
+    api.state.runs_jobs = runs_jobs
+    register_connection_handler(context)
+    register_message_handlers(context)
+    app: ASGIApp = socketio.ASGIApp(context.realtime.server, ServerTimeMiddleware(api))
+    return app
+
+
+def create_app() -> ASGIApp:
+    """The application factory of `wardiya serve`."""
+    return RequireTlsMiddleware(bind_api(create_api(), create_context(Settings())))

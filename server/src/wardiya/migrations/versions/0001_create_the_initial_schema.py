@@ -1,0 +1,418 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    # The exclusion constraints on shifts compare UUIDs in a GiST index.
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.create_table(
+        "idempotency_keys",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_id", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("user_id", "local_id", name=op.f("pk_idempotency_keys")),
+    )
+    op.create_table(
+        "job_runs",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
+        "login_failures",
+        sa.Column("staff_id_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("staff_id_hash", name=op.f("pk_login_failures")),
+    )
+    op.create_table(
+        "routes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_ar", sa.Text(), nullable=True),
+        sa.Column("color", sa.Text(), nullable=False),
+        sa.Column("return_route_id", sa.Uuid(), nullable=True),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["return_route_id"],
+            ["routes.id"],
+            name=op.f("fk_routes_return_route_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_routes")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("driver", "dispatcher", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "ar", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("staff_id", name=op.f("uq_users_staff_id")),
+    )
+    op.create_table(
+        "vehicles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("fleet_no", sa.Text(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("capacity > 0", name=op.f("ck_vehicles_capacity_positive")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicles")),
+        sa.UniqueConstraint("fleet_no", name=op.f("uq_vehicles_fleet_no")),
+        sa.UniqueConstraint("plate", name=op.f("uq_vehicles_plate")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "fare_voids",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("fare_local_id", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_fare_voids_driver_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_fare_voids_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fare_voids")),
+    )
+    op.create_index(
+        op.f("ix_fare_voids_driver_id_fare_local_id"),
+        "fare_voids",
+        ["driver_id", "fare_local_id"],
+        unique=False,
+    )
+    op.create_table(
+        "route_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("is_current", sa.Boolean(), nullable=False),
+        sa.Column("polyline", sa.Text(), nullable=False),
+        sa.Column("is_line_approximate", sa.Boolean(), nullable=False),
+        sa.Column("length_m", sa.Double(), nullable=False),
+        sa.Column("run_time_sec", sa.Integer(), nullable=False),
+        sa.Column("maneuvers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["route_id"], ["routes.id"], name=op.f("fk_route_versions_route_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_route_versions")),
+    )
+    op.create_index(
+        op.f("ix_route_versions_route_id"), "route_versions", ["route_id"], unique=False
+    )
+    op.create_index(
+        "uq_route_versions_current",
+        "route_versions",
+        ["route_id"],
+        unique=True,
+        postgresql_where=sa.text("is_current"),
+    )
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("planned_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("planned_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("headway_minutes", sa.Integer(), nullable=False),
+        sa.Column("actual_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("actual_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "assigned",
+                "active",
+                "completed",
+                "cancelled",
+                "missed",
+                name="shiftstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "end_source",
+            sa.Enum(
+                "driver", "dispatcher", "job", name="shiftendsource", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_flagged", sa.Boolean(), nullable=False),
+        sa.Column("vehicle_changed_at", sa.DateTime(timezone=True), nullable=True),
+        postgresql.ExcludeConstraint(
+            (sa.column("driver_id"), "="),
+            (sa.text("tstzrange(planned_start, planned_end)"), "&&"),
+            where=sa.text("status IN ('assigned', 'active')"),
+            using="gist",
+            name="ex_shifts_driver_id_overlap",
+        ),
+        postgresql.ExcludeConstraint(
+            (sa.column("vehicle_id"), "="),
+            (sa.text("tstzrange(planned_start, planned_end)"), "&&"),
+            where=sa.text("status IN ('assigned', 'active')"),
+            using="gist",
+            name="ex_shifts_vehicle_id_overlap",
+        ),
+        sa.CheckConstraint("planned_end > planned_start", name=op.f("ck_shifts_end_after_start")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_shifts_driver_id")),
+        sa.ForeignKeyConstraint(["route_id"], ["routes.id"], name=op.f("fk_shifts_route_id")),
+        sa.ForeignKeyConstraint(["vehicle_id"], ["vehicles.id"], name=op.f("fk_shifts_vehicle_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_driver_id_planned_start"),
+        "shifts",
+        ["driver_id", "planned_start"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_shifts_planned_start"), "shifts", ["planned_start"], unique=False)
+    op.create_index(op.f("ix_shifts_route_id"), "shifts", ["route_id"], unique=False)
+    op.create_index(
+        op.f("ix_shifts_status_planned_start"), "shifts", ["status", "planned_start"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shifts_vehicle_id_planned_start"),
+        "shifts",
+        ["vehicle_id", "planned_start"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_shifts_active_driver",
+        "shifts",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_table(
+        "stops",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("route_version_id", sa.Uuid(), nullable=False),
+        sa.Column("seq", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_ar", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("instruction", sa.Text(), nullable=True),
+        sa.Column("dwell_sec", sa.Integer(), nullable=False),
+        sa.Column("distance_m", sa.Double(), nullable=False),
+        sa.Column("planned_offset_sec", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["route_id"], ["routes.id"], name=op.f("fk_stops_route_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_version_id"],
+            ["route_versions.id"],
+            name=op.f("fk_stops_route_version_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stops")),
+        sa.UniqueConstraint("route_version_id", "seq", name=op.f("uq_stops_route_version_id_seq")),
+    )
+    op.create_index(op.f("ix_stops_route_id"), "stops", ["route_id"], unique=False)
+    op.create_table(
+        "trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=False),
+        sa.Column("route_version_id", sa.Uuid(), nullable=False),
+        sa.Column("external_trip_id", sa.Text(), nullable=True),
+        sa.Column("seq", sa.Integer(), nullable=False),
+        sa.Column("planned_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("planned_end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("actual_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("actual_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delay_sec", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "running",
+                "completed",
+                "cancelled",
+                name="tripstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["route_id"], ["routes.id"], name=op.f("fk_trips_route_id")),
+        sa.ForeignKeyConstraint(
+            ["route_version_id"], ["route_versions.id"], name=op.f("fk_trips_route_version_id")
+        ),
+        sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_trips_shift_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+        sa.UniqueConstraint("shift_id", "seq", name=op.f("uq_trips_shift_id_seq")),
+    )
+    op.create_index(op.f("ix_trips_route_id"), "trips", ["route_id"], unique=False)
+    op.create_table(
+        "vehicle_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["previous_vehicle_id"],
+            ["vehicles.id"],
+            name=op.f("fk_vehicle_changes_previous_vehicle_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_vehicle_changes_shift_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vehicle_changes")),
+    )
+    op.create_index(
+        op.f("ix_vehicle_changes_shift_id"), "vehicle_changes", ["shift_id"], unique=False
+    )
+    op.create_table(
+        "fares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("card", "cash", "postpaid", name="faremethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("paid", "pending", "settled", name="farestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("account_ref", sa.Text(), nullable=True),
+        sa.Column("account_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_id", sa.Text(), nullable=False),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(method = 'postpaid') = (account_key IS NOT NULL)", name=op.f("ck_fares_account")
+        ),
+        sa.CheckConstraint(
+            "(method = 'postpaid') = (status <> 'paid')", name=op.f("ck_fares_status")
+        ),
+        sa.CheckConstraint(
+            "status <> 'settled' OR voided_at IS NULL", name=op.f("ck_fares_settled_not_voided")
+        ),
+        sa.CheckConstraint("amount > 0 AND amount <= 10000", name=op.f("ck_fares_amount_in_range")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_fares_driver_id")),
+        sa.ForeignKeyConstraint(["trip_id"], ["trips.id"], name=op.f("fk_fares_trip_id")),
+        sa.ForeignKeyConstraint(["vehicle_id"], ["vehicles.id"], name=op.f("fk_fares_vehicle_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fares")),
+        sa.UniqueConstraint("driver_id", "local_id", name=op.f("uq_fares_driver_id_local_id")),
+    )
+    op.create_index(op.f("ix_fares_trip_id"), "fares", ["trip_id"], unique=False)
+    op.create_table(
+        "passenger_counts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=False),
+        sa.Column("boarded", sa.Integer(), nullable=False),
+        sa.Column("alighted", sa.Integer(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_id", sa.Text(), nullable=False),
+        sa.Column("replaces_local_id", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "boarded >= 0 AND alighted >= 0", name=op.f("ck_passenger_counts_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["stop_id"], ["stops.id"], name=op.f("fk_passenger_counts_stop_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_passenger_counts_trip_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passenger_counts")),
+    )
+    op.create_index(
+        op.f("ix_passenger_counts_trip_id"), "passenger_counts", ["trip_id"], unique=False
+    )
+    op.create_table(
+        "stop_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("stop_id", sa.Uuid(), nullable=False),
+        sa.Column("seq", sa.Integer(), nullable=False),
+        sa.Column("planned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_stop_events_stop_id")),
+        sa.ForeignKeyConstraint(["trip_id"], ["trips.id"], name=op.f("fk_stop_events_trip_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stop_events")),
+        sa.UniqueConstraint("trip_id", "stop_id", name=op.f("uq_stop_events_trip_id_stop_id")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("stop_events")
+    op.drop_index(op.f("ix_passenger_counts_trip_id"), table_name="passenger_counts")
+    op.drop_table("passenger_counts")
+    op.drop_index(op.f("ix_fares_trip_id"), table_name="fares")
+    op.drop_table("fares")
+    op.drop_index(op.f("ix_vehicle_changes_shift_id"), table_name="vehicle_changes")
+    op.drop_table("vehicle_changes")
+    op.drop_index(op.f("ix_trips_route_id"), table_name="trips")
+    op.drop_table("trips")
+    op.drop_index(op.f("ix_stops_route_id"), table_name="stops")
+    op.drop_table("stops")
+    op.drop_index(
+        "uq_shifts_active_driver",
+        table_name="shifts",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(op.f("ix_shifts_vehicle_id_planned_start"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_status_planned_start"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_route_id"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_planned_start"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_driver_id_planned_start"), table_name="shifts")
+    op.drop_table("shifts")
+    op.drop_index(
+        "uq_route_versions_current",
+        table_name="route_versions",
+        postgresql_where=sa.text("is_current"),
+    )
+    op.drop_index(op.f("ix_route_versions_route_id"), table_name="route_versions")
+    op.drop_table("route_versions")
+    op.drop_index(op.f("ix_fare_voids_driver_id_fare_local_id"), table_name="fare_voids")
+    op.drop_table("fare_voids")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("vehicles")
+    op.drop_table("users")
+    op.drop_table("routes")
+    op.drop_table("login_failures")
+    op.drop_table("job_runs")
+    op.drop_table("idempotency_keys")

@@ -1,0 +1,25 @@
+"""Fare writes and their effects on dues."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from wardiya.core.idempotency import claim_local_id
+from wardiya.fares.models import Fare, FareVoid
+from wardiya.fares.schemas import FareCreate, FareVoidCreate
+from wardiya.fares.service import create_fare
+from wardiya.fares.voiding import create_fare_void
+from wardiya.users.models import Principal
+
+
+async def record_fare(session: AsyncSession, driver: Principal, body: FareCreate) -> Fare:
+    claim = await claim_local_id(session, driver.id, body.local_id, "fare.create")
+    if claim.is_repeat:
+        return await session.get_one(Fare, claim.record_id)
+    return await create_fare(session, driver, claim.record_id, body)
+
+
+async def void_fare(session: AsyncSession, principal: Principal, body: FareVoidCreate) -> FareVoid:
+    claim = await claim_local_id(session, principal.id, body.local_id, "fare.void")
+    if claim.is_repeat:
+        return await session.get_one(FareVoid, claim.record_id)
+    fare_void, _ = await create_fare_void(session, principal, claim.record_id, body)
+    return fare_void

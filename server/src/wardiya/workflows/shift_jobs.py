@@ -1,0 +1,3 @@
+from wardiya.core.jobs import Job
+
+JOBS: list[Job] = []
