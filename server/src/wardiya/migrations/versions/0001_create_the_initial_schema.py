@@ -362,6 +362,81 @@ def upgrade() -> None:
         op.f("ix_passenger_counts_trip_id"), "passenger_counts", ["trip_id"], unique=False
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("trip_id", sa.Uuid(), nullable=True),
+        sa.Column("route_id", sa.Uuid(), nullable=True),
+        sa.Column("vehicle_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "breakdown",
+                "accident",
+                "delay",
+                "passenger_incident",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "resolved", name="reportstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "is_urgent",
+            sa.Boolean(),
+            sa.Computed(
+                "status = 'open' AND category IN ('accident', 'breakdown')", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_id", sa.Text(), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'resolved') = (resolved_at IS NOT NULL)", name=op.f("ck_reports_resolved_at")
+        ),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_reports_location")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_reports_driver_id")),
+        sa.ForeignKeyConstraint(
+            ["resolved_by_id"], ["users.id"], name=op.f("fk_reports_resolved_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id"], ["routes.id"], name=op.f("fk_reports_route_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_reports_shift_id")),
+        sa.ForeignKeyConstraint(["trip_id"], ["trips.id"], name=op.f("fk_reports_trip_id")),
+        sa.ForeignKeyConstraint(
+            ["vehicle_id"], ["vehicles.id"], name=op.f("fk_reports_vehicle_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("driver_id", "local_id", name=op.f("uq_reports_driver_id_local_id")),
+    )
+    op.create_index(
+        op.f("ix_reports_driver_id_created_at"),
+        "reports",
+        ["driver_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_reports_shift_id"), "reports", ["shift_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_status_is_urgent_created_at_id"),
+        "reports",
+        ["status", "is_urgent", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_reports_trip_id"), "reports", ["trip_id"], unique=False)
+    op.create_table(
         "stop_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("trip_id", sa.Uuid(), nullable=False),
@@ -374,10 +449,121 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stop_events")),
         sa.UniqueConstraint("trip_id", "stop_id", name=op.f("uq_stop_events_trip_id_stop_id")),
     )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("seq", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "audience",
+            sa.Enum(
+                "dispatch", "driver", "route", "all", name="audience", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("to_driver_id", sa.Uuid(), nullable=True),
+        sa.Column("to_route_id", sa.Uuid(), nullable=True),
+        sa.Column("thread_driver_id", sa.Uuid(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("chat", "instruction", name="messagekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("local_id", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "(audience = 'driver') = (to_driver_id IS NOT NULL)", name=op.f("ck_messages_to_driver")
+        ),
+        sa.CheckConstraint(
+            "audience <> 'dispatch' OR kind = 'chat'", name=op.f("ck_messages_driver_sends_chat")
+        ),
+        sa.ForeignKeyConstraint(["from_id"], ["users.id"], name=op.f("fk_messages_from_id")),
+        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_messages_report_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_driver_id"], ["users.id"], name=op.f("fk_messages_thread_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_driver_id"], ["users.id"], name=op.f("fk_messages_to_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_route_id"],
+            ["routes.id"],
+            name=op.f("fk_messages_to_route_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("seq", name=op.f("uq_messages_seq")),
+    )
+    op.create_index(
+        "ix_messages_broadcasts",
+        "messages",
+        ["seq"],
+        unique=False,
+        postgresql_where=sa.text("thread_driver_id IS NULL OR kind = 'instruction'"),
+    )
+    op.create_index(op.f("ix_messages_report_id"), "messages", ["report_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_thread_driver_id_seq"),
+        "messages",
+        ["thread_driver_id", "seq"],
+        unique=False,
+    )
+    op.create_table(
+        "message_receipts",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("message_seq", sa.BigInteger(), nullable=False),
+        sa.Column("is_from_driver", sa.Boolean(), nullable=False),
+        sa.Column("requires_ack", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["users.id"], name=op.f("fk_message_receipts_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_message_receipts_message_id")
+        ),
+        sa.PrimaryKeyConstraint("message_id", "driver_id", name=op.f("pk_message_receipts")),
+    )
+    op.create_index(
+        op.f("ix_message_receipts_driver_id_message_seq"),
+        "message_receipts",
+        ["driver_id", "message_seq"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_message_receipts_pending",
+        "message_receipts",
+        ["is_from_driver", "driver_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL OR (requires_ack AND ack_at IS NULL)"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_message_receipts_pending",
+        table_name="message_receipts",
+        postgresql_where=sa.text("read_at IS NULL OR (requires_ack AND ack_at IS NULL)"),
+    )
+    op.drop_index(op.f("ix_message_receipts_driver_id_message_seq"), table_name="message_receipts")
+    op.drop_table("message_receipts")
+    op.drop_index(op.f("ix_messages_thread_driver_id_seq"), table_name="messages")
+    op.drop_index(op.f("ix_messages_report_id"), table_name="messages")
+    op.drop_index(
+        "ix_messages_broadcasts",
+        table_name="messages",
+        postgresql_where=sa.text("thread_driver_id IS NULL OR kind = 'instruction'"),
+    )
+    op.drop_table("messages")
     op.drop_table("stop_events")
+    op.drop_index(op.f("ix_reports_trip_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_status_is_urgent_created_at_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_shift_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_driver_id_created_at"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_passenger_counts_trip_id"), table_name="passenger_counts")
     op.drop_table("passenger_counts")
     op.drop_index(op.f("ix_fares_trip_id"), table_name="fares")
