@@ -26,11 +26,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name", name=op.f("pk_job_runs")),
     )
     op.create_table(
+        "latest_positions",
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("route_distance_m", sa.Double(), nullable=True),
+        sa.Column("heading", sa.Double(), nullable=True),
+        sa.Column("speed_mps", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.PrimaryKeyConstraint("shift_id", name=op.f("pk_latest_positions")),
+    )
+    op.create_table(
         "login_failures",
         sa.Column("staff_id_hash", sa.Text(), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("failed_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("staff_id_hash", name=op.f("pk_login_failures")),
+    )
+    op.create_table(
+        "positions",
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("route_distance_m", sa.Double(), nullable=True),
+        sa.Column("heading", sa.Double(), nullable=True),
+        sa.Column("speed_mps", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.PrimaryKeyConstraint("shift_id", "recorded_at", name=op.f("pk_positions")),
+    )
+    op.create_index(
+        op.f("ix_positions_recorded_at"),
+        "positions",
+        ["recorded_at"],
+        unique=False,
+        postgresql_using="brin",
     )
     op.create_table(
         "routes",
@@ -599,6 +632,9 @@ def downgrade() -> None:
     op.drop_table("vehicles")
     op.drop_table("users")
     op.drop_table("routes")
+    op.drop_index(op.f("ix_positions_recorded_at"), table_name="positions", postgresql_using="brin")
+    op.drop_table("positions")
     op.drop_table("login_failures")
+    op.drop_table("latest_positions")
     op.drop_table("job_runs")
     op.drop_table("idempotency_keys")
