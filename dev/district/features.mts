@@ -11,7 +11,7 @@ import {
   STREETS,
   type PlanPoint,
   type Road,
-} from './grid';
+} from './grid.mts';
 
 type Rectangle = [west: number, south: number, east: number, north: number];
 

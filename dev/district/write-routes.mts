@@ -1,5 +1,5 @@
-// Writes routes.json, which the seed reads. Run `npx tsx dev/district/write-routes.ts` after
-// changing grid.ts or lines.ts.
+// Writes routes.json, which the seed reads. Run `npx tsx dev/district/write-routes.mts` after
+// changing grid.mts or lines.mts.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -12,8 +12,8 @@ import {
   projectPoint,
   ROUNDABOUT_CENTER,
   type PlanPoint,
-} from './grid';
-import { LINES, type Line, type Waypoint } from './lines';
+} from './grid.mts';
+import { LINES, type Line, type Waypoint } from './lines.mts';
 
 const FULL_TURN_RAD = 2 * Math.PI;
 
@@ -58,6 +58,6 @@ const routes = LINES.flatMap(line => [
   ...(line.loopName ? [] : [buildRoute(line, line.waypoints.toReversed())]),
 ]);
 writeFileSync(
-  path.join(__dirname, 'routes.json'),
+  path.join(import.meta.dirname, 'routes.json'),
   `${JSON.stringify(routes, null, 2)}\n`,
 );

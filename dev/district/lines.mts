@@ -1,4 +1,4 @@
-import type { GridPoint } from './grid';
+import type { GridPoint } from './grid.mts';
 
 /** A stop, or a junction where the line turns or crosses the roundabout. */
 export type Waypoint = [
