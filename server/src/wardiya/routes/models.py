@@ -22,6 +22,8 @@ class Route(Entity):
         ForeignKey("routes.id", ondelete="SET NULL")
     )
     archived_at: Mapped[datetime | None]
+    gtfs_key: Mapped[str | None] = mapped_column(unique=True)
+    """Agency, route_id and direction_id of an imported route."""
 
     current_version: Mapped["RouteVersion"] = relationship(
         primaryjoin="and_(RouteVersion.route_id == Route.id, RouteVersion.is_current)",
@@ -47,6 +49,8 @@ class RouteVersion(Entity):
     is_current: Mapped[bool] = mapped_column(default=True)
     polyline: Mapped[str]
     """Encoded polyline with precision 5."""
+    source_polyline: Mapped[str | None]
+    """The line as supplied. `polyline` leaves it where stops or waypoints do."""
     is_line_approximate: Mapped[bool]
     """The line only joins the stops and does not follow roads."""
     length_m: Mapped[float]
@@ -77,3 +81,7 @@ class Stop(Entity):
     """Geodesic distance along the line from its first point."""
     planned_offset_sec: Mapped[int]
     """Planned arrival, counted from the trip's planned start."""
+    is_offset_fixed: Mapped[bool] = mapped_column(default=False)
+    """A timetable or a dispatcher set `planned_offset_sec`; otherwise it is calculated."""
+    waypoints: Mapped[list[dict[str, float]]] = mapped_column(JSONB, default=list)
+    """The points that the line passes between the previous stop and this one."""
