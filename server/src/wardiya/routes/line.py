@@ -34,7 +34,9 @@ def _check_spread(stops: Sequence[StopLayout]) -> None:
     """Refuse a point far from the other stops, which is how swapped coordinates show."""
     points = [_get_point(stop) for stop in stops]
     center = min(points, key=lambda point: round(measure_distances(point, points).sum()))
-    limit_m = max(_MAX_SPREAD_M, 5 * np.quantile(measure_distances(center, points), 0.5, method="lower"))
+    limit_m = max(
+        _MAX_SPREAD_M, 5 * np.quantile(measure_distances(center, points), 0.5, method="lower")
+    )
     for index, stop in enumerate(stops):
         distances_m = measure_distances(center, [points[index], *map(_get_point, stop.waypoints)])
         if distances_m.max() > limit_m:
@@ -94,7 +96,9 @@ def build_route_line(
     source = _decode_source(source_polyline) if source_polyline else None
     positions = match_points(source, [_get_point(stop) for stop in stops]) if source else []
     if source and not any(position.is_on_line for position in positions):
-        raise InvalidFieldError("polyline", "line_misses_stops", "polyline passes none of the stops")
+        raise InvalidFieldError(
+            "polyline", "line_misses_stops", "polyline passes none of the stops"
+        )
     is_on_source = [
         bool(source)
         and positions[index].is_on_line

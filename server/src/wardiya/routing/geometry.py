@@ -38,7 +38,7 @@ def _measure_polar(origin: Point, points: FloatArray) -> tuple[FloatArray, Float
 class Line:
     """A path without repeated consecutive points, at the precision of an encoded polyline."""
 
-    def __init__(self, points: Sequence[Point]) -> None:
+    def __init__(self, points: Sequence[tuple[float, float]]) -> None:
         rounded = np.round(np.array(points, dtype=np.float64).reshape(-1, 2), 5)
         if np.any(np.abs(rounded) > (90, 180)):
             raise ValueError("a point of the line is outside the range of latitude or longitude")

@@ -74,6 +74,7 @@ def upgrade() -> None:
         sa.Column("color", sa.Text(), nullable=False),
         sa.Column("return_route_id", sa.Uuid(), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("gtfs_key", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["return_route_id"],
             ["routes.id"],
@@ -81,6 +82,7 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_routes")),
+        sa.UniqueConstraint("gtfs_key", name=op.f("uq_routes_gtfs_key")),
     )
     op.create_table(
         "users",
@@ -151,6 +153,7 @@ def upgrade() -> None:
         sa.Column("route_id", sa.Uuid(), nullable=False),
         sa.Column("is_current", sa.Boolean(), nullable=False),
         sa.Column("polyline", sa.Text(), nullable=False),
+        sa.Column("source_polyline", sa.Text(), nullable=True),
         sa.Column("is_line_approximate", sa.Boolean(), nullable=False),
         sa.Column("length_m", sa.Double(), nullable=False),
         sa.Column("run_time_sec", sa.Integer(), nullable=False),
@@ -262,6 +265,8 @@ def upgrade() -> None:
         sa.Column("dwell_sec", sa.Integer(), nullable=False),
         sa.Column("distance_m", sa.Double(), nullable=False),
         sa.Column("planned_offset_sec", sa.Integer(), nullable=False),
+        sa.Column("is_offset_fixed", sa.Boolean(), nullable=False),
+        sa.Column("waypoints", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["route_id"], ["routes.id"], name=op.f("fk_stops_route_id"), ondelete="CASCADE"
         ),
