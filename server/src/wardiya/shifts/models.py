@@ -20,6 +20,9 @@ class ShiftStatus(enum.StrEnum):
     MISSED = "missed"
 
 
+OPEN_STATUSES = (ShiftStatus.ASSIGNED, ShiftStatus.ACTIVE)
+
+
 class ShiftEndSource(enum.StrEnum):
     DRIVER = "driver"
     DISPATCHER = "dispatcher"
@@ -62,6 +65,8 @@ class Shift(Entity):
     actual_end: Mapped[datetime | None]
     status: Mapped[ShiftStatus] = mapped_column(default=ShiftStatus.ASSIGNED)
     end_source: Mapped[ShiftEndSource | None]
+    driver_ended_at: Mapped[datetime | None]
+    """Differs from `actual_end` when a dispatcher had already ended the shift."""
     is_flagged: Mapped[bool] = mapped_column(default=False)
     """The driver's records arrived after a dispatcher or a job had closed the shift."""
     vehicle_changed_at: Mapped[datetime | None]

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wardiya.core.clock import clamp_to_now
 from wardiya.core.rules import START_WINDOW_MINUTES
 from wardiya.shifts.events import emit_shift_updated
-from wardiya.shifts.models import Shift, ShiftEndSource, ShiftStatus, VehicleChange
+from wardiya.shifts.models import OPEN_STATUSES, Shift, ShiftEndSource, VehicleChange
 
 
 def get_window_start(shift: Shift) -> datetime:
@@ -22,7 +22,7 @@ def clamp_recorded_at(shift: Shift, recorded_at: datetime | None) -> datetime:
 
 def flag_if_closed(session: AsyncSession, shift: Shift) -> None:
     """Flag a shift that receives a driver's record after a dispatcher or a job closed it."""
-    is_open = shift.status in (ShiftStatus.ASSIGNED, ShiftStatus.ACTIVE)
+    is_open = shift.status in OPEN_STATUSES
     if not (is_open or shift.is_flagged or shift.end_source is ShiftEndSource.DRIVER):
         shift.is_flagged = True
         emit_shift_updated(session, shift)

@@ -1,10 +1,34 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from wardiya.core.schemas import ApiModel
+from pydantic import Field
+
+from wardiya.core.schemas import ApiModel, LocalId, QueuedBody
 from wardiya.routes.schemas import RouteVersionResponse
 from wardiya.shifts.schemas import ShiftResponse
 from wardiya.trips.models import TripStatus
+
+MAX_PASSENGERS_PER_COUNT = 999
+
+PassengerTotal = Annotated[int, Field(ge=0, le=MAX_PASSENGERS_PER_COUNT)]
+
+
+class TripStart(QueuedBody):
+    route_version_id: UUID | None = Field(
+        default=None, description="The version that the phone drives, if it has one cached."
+    )
+
+
+class ArrivalCreate(QueuedBody):
+    stop_id: UUID
+
+
+class PassengerCountCreate(QueuedBody):
+    stop_id: UUID
+    boarded: PassengerTotal
+    alighted: PassengerTotal
+    replaces_local_id: LocalId | None = None
 
 
 class StopEventResponse(ApiModel):
@@ -26,7 +50,7 @@ class PassengerCountResponse(ApiModel):
     replaces_local_id: str | None
 
 
-class TripResponse(ApiModel):
+class TripStateResponse(ApiModel):
     id: UUID
     shift_id: UUID
     route_id: UUID
@@ -39,9 +63,12 @@ class TripResponse(ApiModel):
     actual_end: datetime | None
     delay_sec: int
     status: TripStatus
+
+
+class TripResponse(TripStateResponse):
     load: int
     stop_events: list[StopEventResponse]
-    counts: list[PassengerCountResponse]
+    counts: list[PassengerCountResponse] = Field(description="Replaced counts are left out.")
 
 
 class ShiftDetailResponse(ShiftResponse):
@@ -49,3 +76,12 @@ class ShiftDetailResponse(ShiftResponse):
 
     trips: list[TripResponse]
     route_versions: list[RouteVersionResponse]
+
+
+class UpcomingShiftResponse(ShiftResponse):
+    trip_count: int
+
+
+class TodayResponse(ApiModel):
+    shift: ShiftDetailResponse | None
+    upcoming_shifts: list[UpcomingShiftResponse]

@@ -205,6 +205,7 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("driver_ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_flagged", sa.Boolean(), nullable=False),
         sa.Column("vehicle_changed_at", sa.DateTime(timezone=True), nullable=True),
         postgresql.ExcludeConstraint(
