@@ -7,7 +7,12 @@ from wardiya.api.queued_write import QueuedWrite
 from wardiya.core.pagination import Page
 from wardiya.reports import queries, service
 from wardiya.reports.models import ReportStatus
-from wardiya.reports.schemas import ReportCreate, ReportResponse, ReportSummaryResponse
+from wardiya.reports.schemas import (
+    ReportCreate,
+    ReportReplyCreate,
+    ReportResponse,
+    ReportSummaryResponse,
+)
 
 router = APIRouter(tags=["reports"])
 
@@ -33,6 +38,14 @@ async def get_report_summary(session: Session, _: Dispatcher) -> ReportSummaryRe
 
 @router.get("/reports/{report_id}")
 async def get_report(session: Session, principal: AnyUser, report_id: UUID) -> ReportResponse:
+    return await queries.fetch_report(session, principal, report_id)
+
+
+@router.post("/reports/{report_id}/replies", status_code=201)
+async def reply_to_report(
+    session: Session, principal: Dispatcher, report_id: UUID, body: ReportReplyCreate
+) -> ReportResponse:
+    await service.reply_to_report(session, principal, report_id, body)
     return await queries.fetch_report(session, principal, report_id)
 
 

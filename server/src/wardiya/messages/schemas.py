@@ -55,7 +55,7 @@ class PendingMessagesResponse(ApiModel):
     total_count: int
     """Messages that are unread, unacknowledged or both."""
     messages: list[MessageResponse]
-    """The newest of them, instructions before chat if some are left out; oldest first."""
+    """Oldest first. When not all fit, the oldest chat messages are left out first."""
 
 
 class ThreadReadRequest(ApiModel):

@@ -8,9 +8,11 @@ from wardiya.core.clock import clamp_to_now, get_now
 from wardiya.core.database import load_entity
 from wardiya.core.errors import InvalidFieldError
 from wardiya.core.idempotency import claim_local_id
+from wardiya.messages.schemas import MessageCreate
+from wardiya.messages.sending import send_message
 from wardiya.reports.events import emit_report_updated
 from wardiya.reports.models import Report, ReportStatus
-from wardiya.reports.schemas import ReportCreate
+from wardiya.reports.schemas import ReportCreate, ReportReplyCreate
 from wardiya.shifts.access import load_accessible_shift
 from wardiya.shifts.recording import clamp_recorded_at, find_vehicle_id_at
 from wardiya.trips.access import load_accessible_trip
@@ -50,6 +52,15 @@ async def create_report(session: AsyncSession, driver: Principal, body: ReportCr
     await session.flush()
     emit_report_updated(session, report)
     return report.id
+
+
+async def reply_to_report(
+    session: AsyncSession, dispatcher: Principal, report_id: UUID, body: ReportReplyCreate
+) -> None:
+    report = await load_entity(session, Report, report_id)
+    message = MessageCreate(local_id=body.local_id, body=body.body, to_driver_id=report.driver_id)
+    await send_message(session, dispatcher, message, report_id)
+    emit_report_updated(session, report)
 
 
 async def resolve_report(session: AsyncSession, dispatcher: Principal, report_id: UUID) -> None:
