@@ -1,13 +1,94 @@
-from fastapi import APIRouter
+"""Accounts. The calls on one account also accept the id of a dispatcher."""
 
-from wardiya.api.dependencies import Dispatcher, Session
-from wardiya.users import service
+from typing import Annotated
+from uuid import UUID
+
+import aiofiles.os
+from fastapi import APIRouter, Query, UploadFile
+from fastapi.responses import FileResponse
+
+from wardiya.api.dependencies import AnyUser, Context, Dispatcher, Paging, Session
+from wardiya.auth.login import clear_login_failures
+from wardiya.core.errors import NotFoundError
+from wardiya.core.pagination import Page
+from wardiya.core.schemas import Text
+from wardiya.users import photos, service
 from wardiya.users.models import Role
-from wardiya.users.schemas import UserCreate, UserResponse
+from wardiya.users.schemas import DriverResponse, PasswordReset, UserCreate, UserUpdate
+from wardiya.workflows import driver_accounts
+from wardiya.workflows.driver_accounts import build_driver_response, build_driver_responses
 
 router = APIRouter(tags=["drivers"])
 
 
 @router.post("/drivers", status_code=201)
-async def create_driver(session: Session, _: Dispatcher, body: UserCreate) -> UserResponse:
-    return UserResponse.model_validate(await service.create_user(session, body, Role.DRIVER))
+async def create_driver(session: Session, _: Dispatcher, body: UserCreate) -> DriverResponse:
+    user = await service.create_user(session, body, Role.DRIVER)
+    return await build_driver_response(session, user)
+
+
+@router.get("/drivers")
+async def list_drivers(
+    session: Session,
+    _: Dispatcher,
+    page: Paging,
+    search: Annotated[Text, Query(max_length=120)] = "",
+    active: bool | None = None,
+    role: Role = Role.DRIVER,
+) -> Page[DriverResponse]:
+    users, next_cursor = await service.search_users(session, role, search, active, page)
+    return Page(items=await build_driver_responses(session, users), next_cursor=next_cursor)
+
+
+@router.get("/drivers/{user_id}")
+async def get_driver(session: Session, _: Dispatcher, user_id: UUID) -> DriverResponse:
+    return await build_driver_response(session, await service.load_user(session, user_id))
+
+
+@router.patch("/drivers/{user_id}")
+async def update_driver(
+    session: Session, _: Dispatcher, user_id: UUID, body: UserUpdate
+) -> DriverResponse:
+    """`active: false` cancels the assigned shifts and signs the account out."""
+    user = await driver_accounts.edit_account(session, user_id, body)
+    return await build_driver_response(session, user)
+
+
+@router.post("/drivers/{user_id}/password", status_code=204)
+async def reset_driver_password(
+    session: Session, _: Dispatcher, user_id: UUID, body: PasswordReset
+) -> None:
+    await driver_accounts.reset_password(session, user_id, body.password)
+
+
+@router.post("/drivers/{user_id}/unlock")
+async def unlock_driver(session: Session, _: Dispatcher, user_id: UUID) -> DriverResponse:
+    user = await service.load_user(session, user_id)
+    await clear_login_failures(session, user.staff_id)
+    return await build_driver_response(session, user)
+
+
+@router.put("/drivers/{user_id}/photo", max_body_size=2 * photos.MAX_PHOTO_BYTES)
+async def upload_driver_photo(
+    context: Context, session: Session, _: Dispatcher, user_id: UUID, file: UploadFile
+) -> DriverResponse:
+    user = await service.load_user(session, user_id, for_update=True)
+    await photos.save_photo(context.settings, user, await file.read(photos.MAX_PHOTO_BYTES + 1))
+    return await build_driver_response(session, user)
+
+
+@router.delete("/drivers/{user_id}/photo")
+async def delete_driver_photo(
+    context: Context, session: Session, _: Dispatcher, user_id: UUID
+) -> DriverResponse:
+    user = await service.load_user(session, user_id, for_update=True)
+    await photos.delete_photo(context.settings, user)
+    return await build_driver_response(session, user)
+
+
+@router.get("/users/{user_id}/photo", response_class=FileResponse)
+async def get_user_photo(context: Context, _: AnyUser, user_id: UUID) -> FileResponse:
+    path = photos.get_photo_path(context.settings, user_id)
+    if not await aiofiles.os.path.exists(path):
+        raise NotFoundError("Photo", user_id)
+    return FileResponse(path, headers={"Cache-Control": "private, max-age=86400"})

@@ -3,7 +3,8 @@ from fastapi import APIRouter
 from wardiya.api.dependencies import AnyUser, Session
 from wardiya.core.schemas import ApiModel
 from wardiya.users.models import Locale, User
-from wardiya.users.schemas import UserResponse
+from wardiya.users.schemas import PasswordChange, UserResponse
+from wardiya.workflows.driver_accounts import change_password
 
 router = APIRouter(prefix="/me", tags=["me"])
 
@@ -24,3 +25,9 @@ async def update_current_user(
     user = await session.get_one(User, principal.id)
     user.locale = body.locale
     return UserResponse.model_validate(user)
+
+
+@router.post("/password", status_code=204)
+async def change_own_password(session: Session, principal: AnyUser, body: PasswordChange) -> None:
+    """Signs out the account's other phones."""
+    await change_password(session, principal, body)

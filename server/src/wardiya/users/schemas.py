@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -26,3 +27,30 @@ class UserResponse(ApiModel):
     photo_url: str | None
     active: bool
     locale: Locale
+
+
+class UserUpdate(ApiModel):
+    """Omitted and null fields keep their values."""
+
+    staff_id: Identifier | None = None
+    name: Name | None = None
+    locale: Locale | None = None
+    active: bool | None = None
+
+
+class PasswordReset(ApiModel):
+    password: NewPassword
+
+
+class PasswordChange(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class DriverResponse(UserResponse):
+    """An account as a dispatcher manages it."""
+
+    locked_until: datetime | None
+    has_active_shift: bool
+    assigned_shift_count: int
+    """Shifts that deactivation would cancel."""

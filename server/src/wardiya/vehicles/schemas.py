@@ -14,6 +14,15 @@ class VehicleCreate(ApiModel):
     capacity: Capacity
 
 
+class VehicleUpdate(ApiModel):
+    """Omitted and null fields keep their values."""
+
+    plate: Identifier | None = None
+    fleet_no: Identifier | None = None
+    capacity: Capacity | None = None
+    active: bool | None = None
+
+
 class VehicleResponse(ApiModel):
     id: UUID
     plate: str

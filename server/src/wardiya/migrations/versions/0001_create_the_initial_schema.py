@@ -12,6 +12,17 @@ def upgrade() -> None:
     # The exclusion constraints on shifts compare UUIDs in a GiST index.
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
+        "api_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_api_keys")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_api_keys_key_hash")),
+        sa.UniqueConstraint("name", name=op.f("uq_api_keys_name")),
+    )
+    op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("local_id", sa.Text(), nullable=False),
@@ -129,6 +140,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("received", "done", name="deletionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deletion_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+    )
+    op.create_index(
+        "uq_deletion_requests_open",
+        "deletion_requests",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'received'"),
+    )
     op.create_table(
         "fare_voids",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -401,6 +436,36 @@ def upgrade() -> None:
         op.f("ix_passenger_counts_trip_id"), "passenger_counts", ["trip_id"], unique=False
     )
     op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("passenger", "system", name="ratingsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("score BETWEEN 1 AND 5", name=op.f("ck_ratings_score_in_range")),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_ratings_driver_id")),
+        sa.ForeignKeyConstraint(["trip_id"], ["trips.id"], name=op.f("fk_ratings_trip_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ratings")),
+    )
+    op.create_index(
+        op.f("ix_ratings_driver_id_created_at"),
+        "ratings",
+        ["driver_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_ratings_system",
+        "ratings",
+        ["trip_id"],
+        unique=True,
+        postgresql_where=sa.text("source = 'system'"),
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
@@ -603,6 +668,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_shift_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_driver_id_created_at"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(
+        "uq_ratings_system", table_name="ratings", postgresql_where=sa.text("source = 'system'")
+    )
+    op.drop_index(op.f("ix_ratings_driver_id_created_at"), table_name="ratings")
+    op.drop_table("ratings")
     op.drop_index(op.f("ix_passenger_counts_trip_id"), table_name="passenger_counts")
     op.drop_table("passenger_counts")
     op.drop_index(op.f("ix_fares_trip_id"), table_name="fares")
@@ -633,6 +703,12 @@ def downgrade() -> None:
     op.drop_table("route_versions")
     op.drop_index(op.f("ix_fare_voids_driver_id_fare_local_id"), table_name="fare_voids")
     op.drop_table("fare_voids")
+    op.drop_index(
+        "uq_deletion_requests_open",
+        table_name="deletion_requests",
+        postgresql_where=sa.text("status = 'received'"),
+    )
+    op.drop_table("deletion_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("vehicles")
@@ -644,3 +720,4 @@ def downgrade() -> None:
     op.drop_table("latest_positions")
     op.drop_table("job_runs")
     op.drop_table("idempotency_keys")
+    op.drop_table("api_keys")
