@@ -25,8 +25,8 @@ from wardiya.workflows.shift_jobs import mark_missed_shifts
 from wardiya.workflows.shift_planning import cancel_shift, plan_shift
 
 MAIN_ROUTE_CODE = "C09"
-TRIP_COUNT = 6
-MAX_HEADWAY_FOR_ALL_TRIPS_MINUTES = 80
+TRIP_COUNT = 10
+MAX_DURATION_MINUTES = 8 * 60
 HISTORY_DAY_COUNT = 30
 UPCOMING_DAY_COUNT = 3
 REST_WEEKDAY = 4
@@ -44,7 +44,7 @@ class Duty:
     headway_minutes: int
 
     def build_plan(self, planned_start: datetime) -> ShiftCreate:
-        minutes = min(self.headway_minutes, MAX_HEADWAY_FOR_ALL_TRIPS_MINUTES) * TRIP_COUNT
+        minutes = min(self.headway_minutes * TRIP_COUNT, MAX_DURATION_MINUTES)
         return ShiftCreate(
             **vars(self),
             planned_start=planned_start,

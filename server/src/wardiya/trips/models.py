@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wardiya.core.models import Entity
@@ -41,13 +41,22 @@ class Trip(Entity):
 
 class StopEvent(Entity):
     __tablename__ = "stop_events"
-    __table_args__ = (UniqueConstraint("trip_id", "stop_id"),)
+    __table_args__ = (
+        UniqueConstraint("trip_id", "stop_id"),
+        Index(
+            "ix_stop_events_unlearned",
+            "arrived_at",
+            postgresql_where=text("arrived_at IS NOT NULL AND NOT is_learned"),
+        ),
+    )
 
     trip_id: Mapped[UUID] = mapped_column(ForeignKey("trips.id"))
     stop_id: Mapped[UUID] = mapped_column(ForeignKey("stops.id"))
     seq: Mapped[int]
     planned_at: Mapped[datetime]
     arrived_at: Mapped[datetime | None]
+    is_learned: Mapped[bool] = mapped_column(server_default=false())
+    """The arrival has been added to the travel time statistics."""
 
 
 class PassengerCount(Entity):

@@ -9,6 +9,7 @@ from wardiya.core.clock import clamp_to_now
 from wardiya.core.database import load_entity
 from wardiya.core.idempotency import claim_local_id
 from wardiya.core.schemas import QueuedBody
+from wardiya.metrics.ratings import rate_completed_trip
 from wardiya.shifts.access import load_accessible_shift
 from wardiya.shifts.models import Shift, ShiftEndSource, ShiftStatus
 from wardiya.shifts.recording import clamp_recorded_at
@@ -42,7 +43,8 @@ async def record_shift_start(
 async def _end_trips(
     session: AsyncSession, shift: Shift, ended_at: datetime, previous_end: datetime | None = None
 ) -> None:
-    await close_trips(session, shift, ended_at, previous_end)
+    for trip in await close_trips(session, shift, ended_at, previous_end):
+        await rate_completed_trip(session, trip)
 
 
 async def end_active_shift(

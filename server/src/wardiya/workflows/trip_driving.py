@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from wardiya.core.database import load_entity
 from wardiya.core.idempotency import claim_local_id
 from wardiya.core.schemas import QueuedBody
+from wardiya.metrics.ratings import rate_completed_trip
 from wardiya.shifts.access import load_accessible_shift
 from wardiya.shifts.models import Shift
 from wardiya.shifts.recording import clamp_recorded_at
@@ -47,6 +48,7 @@ async def record_trip_end(
         return await session.get_one(Trip, claim.record_id)
     shift, trip = await _lock_shift_and_trip(session, driver, trip_id)
     apply_trip_end(session, shift, trip, clamp_recorded_at(shift, body.recorded_at))
+    await rate_completed_trip(session, trip)
     return trip
 
 
@@ -60,6 +62,7 @@ async def record_arrival(
         return await session.get_one(StopEvent, claim.record_id)
     if event.arrived_at is None:
         await mark_arrival(session, trip, event, body.recorded_at)
+        await rate_completed_trip(session, trip)
     return event
 
 

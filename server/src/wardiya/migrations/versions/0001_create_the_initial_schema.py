@@ -548,10 +548,18 @@ def upgrade() -> None:
         sa.Column("seq", sa.Integer(), nullable=False),
         sa.Column("planned_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_learned", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.ForeignKeyConstraint(["stop_id"], ["stops.id"], name=op.f("fk_stop_events_stop_id")),
         sa.ForeignKeyConstraint(["trip_id"], ["trips.id"], name=op.f("fk_stop_events_trip_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stop_events")),
         sa.UniqueConstraint("trip_id", "stop_id", name=op.f("uq_stop_events_trip_id_stop_id")),
+    )
+    op.create_index(
+        "ix_stop_events_unlearned",
+        "stop_events",
+        ["arrived_at"],
+        unique=False,
+        postgresql_where=sa.text("arrived_at IS NOT NULL AND NOT is_learned"),
     )
     op.create_table(
         "messages",
@@ -662,6 +670,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("thread_driver_id IS NULL OR kind = 'instruction'"),
     )
     op.drop_table("messages")
+    op.drop_index(
+        "ix_stop_events_unlearned",
+        table_name="stop_events",
+        postgresql_where=sa.text("arrived_at IS NOT NULL AND NOT is_learned"),
+    )
     op.drop_table("stop_events")
     op.drop_index(op.f("ix_reports_trip_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_status_is_urgent_created_at_id"), table_name="reports")
