@@ -3,7 +3,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, and_, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wardiya.core.models import Entity
@@ -47,6 +47,24 @@ class Fare(Entity):
     local_id: Mapped[str]
     voided_at: Mapped[datetime | None]
     void_reason: Mapped[str | None]
+    notified_age_days: Mapped[int] = mapped_column(server_default="0")
+    """The highest reminder level that was sent: 0 (none), 1, 3, 7 or 30."""
+
+
+# A bound parameter would keep prepared statements from using the partial indexes below.
+IS_DUE = and_(Fare.status == literal_column("'pending'"), Fare.voided_at.is_(None))
+
+Index(
+    "ix_fares_due_account",
+    Fare.account_key,
+    Fare.created_at,
+    postgresql_include=["amount", "vehicle_id", "trip_id"],
+    postgresql_where=IS_DUE,
+)
+Index("ix_fares_due_age", Fare.created_at, Fare.id, postgresql_where=IS_DUE)
+Index("ix_fares_due_level", Fare.notified_age_days, Fare.created_at, postgresql_where=IS_DUE)
+Index("ix_fares_due_vehicle", Fare.vehicle_id, postgresql_where=IS_DUE)
+Index("ix_fares_due_driver", Fare.driver_id, postgresql_where=IS_DUE)
 
 
 class FareVoid(Entity):

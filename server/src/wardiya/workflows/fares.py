@@ -3,6 +3,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.idempotency import claim_local_id
+from wardiya.dues.fare_changes import handle_fare_change
 from wardiya.fares.models import Fare, FareVoid
 from wardiya.fares.schemas import FareCreate, FareVoidCreate
 from wardiya.fares.service import create_fare
@@ -14,12 +15,16 @@ async def record_fare(session: AsyncSession, driver: Principal, body: FareCreate
     claim = await claim_local_id(session, driver.id, body.local_id, "fare.create")
     if claim.is_repeat:
         return await session.get_one(Fare, claim.record_id)
-    return await create_fare(session, driver, claim.record_id, body)
+    fare = await create_fare(session, driver, claim.record_id, body)
+    await handle_fare_change(session, driver, fare)
+    return fare
 
 
 async def void_fare(session: AsyncSession, principal: Principal, body: FareVoidCreate) -> FareVoid:
     claim = await claim_local_id(session, principal.id, body.local_id, "fare.void")
     if claim.is_repeat:
         return await session.get_one(FareVoid, claim.record_id)
-    fare_void, _ = await create_fare_void(session, principal, claim.record_id, body)
+    fare_void, fare = await create_fare_void(session, principal, claim.record_id, body)
+    if fare is not None:
+        await handle_fare_change(session, principal, fare)
     return fare_void

@@ -12,6 +12,14 @@ def upgrade() -> None:
     # The exclusion constraints on shifts compare UUIDs in a GiST index.
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
+        "account_pauses",
+        sa.Column("account_key", sa.Text(), nullable=False),
+        sa.Column("paused_until", sa.Date(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("account_key", name=op.f("pk_account_pauses")),
+    )
+    op.create_table(
         "api_keys",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -21,6 +29,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_api_keys")),
         sa.UniqueConstraint("key_hash", name=op.f("uq_api_keys_key_hash")),
         sa.UniqueConstraint("name", name=op.f("uq_api_keys_name")),
+    )
+    op.create_table(
+        "daily_emails",
+        sa.Column("agency_date", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("agency_date", name=op.f("pk_daily_emails")),
     )
     op.create_table(
         "idempotency_keys",
@@ -209,6 +222,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_current"),
     )
     op.create_table(
+        "settlements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("dispatcher_id", sa.Uuid(), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("receipt_number", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["dispatcher_id"], ["users.id"], name=op.f("fk_settlements_dispatcher_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_settlements")),
+    )
+    op.create_index(
+        op.f("ix_settlements_settled_at_id"), "settlements", ["settled_at", "id"], unique=False
+    )
+    op.create_table(
         "shifts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
@@ -286,6 +313,134 @@ def upgrade() -> None:
         ["driver_id"],
         unique=True,
         postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_table(
+        "account_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("account_key", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "settled",
+                "reversed",
+                "voided",
+                "moved_in",
+                "moved_out",
+                "paused",
+                "resumed",
+                "driver_notified",
+                "dispatch_notified",
+                "emailed",
+                name="accounteventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("fare_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("settlement_id", sa.Uuid(), nullable=True),
+        sa.Column("other_account_ref", sa.Text(), nullable=True),
+        sa.Column("paused_until", sa.Date(), nullable=True),
+        sa.Column(
+            "notification_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["settlement_id"], ["settlements.id"], name=op.f("fk_account_events_settlement_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_account_events_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_account_events")),
+    )
+    op.create_index(
+        op.f("ix_account_events_account_key_occurred_at_id"),
+        "account_events",
+        ["account_key", "occurred_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_account_events_emailed",
+        "account_events",
+        ["account_key"],
+        unique=True,
+        postgresql_where=sa.text("kind = 'emailed'"),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "overdue",
+                "escalation",
+                "shift_start",
+                "manual",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("age_days", sa.Integer(), nullable=True),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("is_emitted", sa.Boolean(), nullable=False),
+        sa.Column("total_amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("fare_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("notified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_notifications_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_notifications_shift_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("shift_id", name=op.f("uq_notifications_shift_id")),
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id_notified_at_id"),
+        "notifications",
+        ["recipient_id", "notified_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_unemitted",
+        "notifications",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_emitted"),
+    )
+    op.create_index(
+        "uq_notifications_unread_digest",
+        "notifications",
+        ["recipient_id", "age_days"],
+        unique=True,
+        postgresql_where=sa.text(
+            "age_days IS NOT NULL AND read_at IS NULL AND withdrawn_at IS NULL"
+        ),
+    )
+    op.create_table(
+        "settlement_reversals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("settlement_id", sa.Uuid(), nullable=False),
+        sa.Column("dispatcher_id", sa.Uuid(), nullable=False),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dispatcher_id"], ["users.id"], name=op.f("fk_settlement_reversals_dispatcher_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["settlement_id"],
+            ["settlements.id"],
+            name=op.f("fk_settlement_reversals_settlement_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_settlement_reversals")),
+        sa.UniqueConstraint("settlement_id", name=op.f("uq_settlement_reversals_settlement_id")),
     )
     op.create_table(
         "stops",
@@ -394,6 +549,7 @@ def upgrade() -> None:
         sa.Column("local_id", sa.Text(), nullable=False),
         sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("notified_age_days", sa.Integer(), server_default="0", nullable=False),
         sa.CheckConstraint(
             "(method = 'postpaid') = (account_key IS NOT NULL)", name=op.f("ck_fares_account")
         ),
@@ -409,6 +565,42 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["vehicle_id"], ["vehicles.id"], name=op.f("fk_fares_vehicle_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_fares")),
         sa.UniqueConstraint("driver_id", "local_id", name=op.f("uq_fares_driver_id_local_id")),
+    )
+    op.create_index(
+        "ix_fares_due_account",
+        "fares",
+        ["account_key", "created_at"],
+        unique=False,
+        postgresql_include=["amount", "vehicle_id", "trip_id"],
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
+    )
+    op.create_index(
+        "ix_fares_due_age",
+        "fares",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
+    )
+    op.create_index(
+        "ix_fares_due_driver",
+        "fares",
+        ["driver_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
+    )
+    op.create_index(
+        "ix_fares_due_level",
+        "fares",
+        ["notified_age_days", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
+    )
+    op.create_index(
+        "ix_fares_due_vehicle",
+        "fares",
+        ["vehicle_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
     )
     op.create_index(op.f("ix_fares_trip_id"), "fares", ["trip_id"], unique=False)
     op.create_table(
@@ -623,6 +815,40 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "notification_fares",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("fare_id", sa.Uuid(), nullable=False),
+        sa.Column("fleet_no", sa.Text(), nullable=False),
+        sa.Column("is_counted", sa.Boolean(), server_default="true", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["fare_id"], ["fares.id"], name=op.f("fk_notification_fares_fare_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_notification_fares_notification_id"),
+        ),
+        sa.PrimaryKeyConstraint("notification_id", "fare_id", name=op.f("pk_notification_fares")),
+    )
+    op.create_index(
+        op.f("ix_notification_fares_fare_id"), "notification_fares", ["fare_id"], unique=False
+    )
+    op.create_table(
+        "settlement_fares",
+        sa.Column("settlement_id", sa.Uuid(), nullable=False),
+        sa.Column("fare_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["fare_id"], ["fares.id"], name=op.f("fk_settlement_fares_fare_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["settlement_id"], ["settlements.id"], name=op.f("fk_settlement_fares_settlement_id")
+        ),
+        sa.PrimaryKeyConstraint("settlement_id", "fare_id", name=op.f("pk_settlement_fares")),
+    )
+    op.create_index(
+        op.f("ix_settlement_fares_fare_id"), "settlement_fares", ["fare_id"], unique=False
+    )
+    op.create_table(
         "message_receipts",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
@@ -662,6 +888,10 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_message_receipts_driver_id_message_seq"), table_name="message_receipts")
     op.drop_table("message_receipts")
+    op.drop_index(op.f("ix_settlement_fares_fare_id"), table_name="settlement_fares")
+    op.drop_table("settlement_fares")
+    op.drop_index(op.f("ix_notification_fares_fare_id"), table_name="notification_fares")
+    op.drop_table("notification_fares")
     op.drop_index(op.f("ix_messages_thread_driver_id_seq"), table_name="messages")
     op.drop_index(op.f("ix_messages_report_id"), table_name="messages")
     op.drop_index(
@@ -689,6 +919,32 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_passenger_counts_trip_id"), table_name="passenger_counts")
     op.drop_table("passenger_counts")
     op.drop_index(op.f("ix_fares_trip_id"), table_name="fares")
+    op.drop_index(
+        "ix_fares_due_vehicle",
+        table_name="fares",
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_fares_due_level",
+        table_name="fares",
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_fares_due_driver",
+        table_name="fares",
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_fares_due_age",
+        table_name="fares",
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_fares_due_account",
+        table_name="fares",
+        postgresql_include=["amount", "vehicle_id", "trip_id"],
+        postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
+    )
     op.drop_table("fares")
     op.drop_index(op.f("ix_vehicle_changes_shift_id"), table_name="vehicle_changes")
     op.drop_table("vehicle_changes")
@@ -696,6 +952,28 @@ def downgrade() -> None:
     op.drop_table("trips")
     op.drop_index(op.f("ix_stops_route_id"), table_name="stops")
     op.drop_table("stops")
+    op.drop_table("settlement_reversals")
+    op.drop_index(
+        "uq_notifications_unread_digest",
+        table_name="notifications",
+        postgresql_where=sa.text(
+            "age_days IS NOT NULL AND read_at IS NULL AND withdrawn_at IS NULL"
+        ),
+    )
+    op.drop_index(
+        "ix_notifications_unemitted",
+        table_name="notifications",
+        postgresql_where=sa.text("NOT is_emitted"),
+    )
+    op.drop_index(op.f("ix_notifications_recipient_id_notified_at_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(
+        "uq_account_events_emailed",
+        table_name="account_events",
+        postgresql_where=sa.text("kind = 'emailed'"),
+    )
+    op.drop_index(op.f("ix_account_events_account_key_occurred_at_id"), table_name="account_events")
+    op.drop_table("account_events")
     op.drop_index(
         "uq_shifts_active_driver",
         table_name="shifts",
@@ -707,6 +985,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shifts_planned_start"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_driver_id_planned_start"), table_name="shifts")
     op.drop_table("shifts")
+    op.drop_index(op.f("ix_settlements_settled_at_id"), table_name="settlements")
+    op.drop_table("settlements")
     op.drop_index(
         "uq_route_versions_current",
         table_name="route_versions",
@@ -733,4 +1013,6 @@ def downgrade() -> None:
     op.drop_table("latest_positions")
     op.drop_table("job_runs")
     op.drop_table("idempotency_keys")
+    op.drop_table("daily_emails")
     op.drop_table("api_keys")
+    op.drop_table("account_pauses")
