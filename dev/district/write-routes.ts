@@ -1,4 +1,4 @@
-// Writes routes.json, which the seed reads. Run `npx tsx dev/district/write-routes.mts` after
+// Writes routes.json, which the seed reads. Run `npx tsx dev/district/write-routes.ts` after
 // changing grid.mts or lines.mts.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -58,6 +58,6 @@ const routes = LINES.flatMap(line => [
   ...(line.loopName ? [] : [buildRoute(line, line.waypoints.toReversed())]),
 ]);
 writeFileSync(
-  path.join(import.meta.dirname, 'routes.json'),
+  path.join(__dirname, 'routes.json'),
   `${JSON.stringify(routes, null, 2)}\n`,
 );
