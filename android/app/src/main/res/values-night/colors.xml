@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#0A111C</color>
+</resources>
