@@ -3,6 +3,10 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    [
+      'transform-inline-environment-variables',
+      { include: ['WARDIYA_SERVER_URL'] },
+    ],
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
