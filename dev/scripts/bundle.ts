@@ -35,7 +35,7 @@ function buildBundle(platform: 'android' | 'ios'): void {
   ]);
 
   const devSources = listDevSources(
-    JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources,
+    JSON.parse(readFileSync(sourceMapPath, 'utf8')),
     PROJECT_DIRECTORY,
   );
   if (devSources.length > 0) {

@@ -1,11 +1,17 @@
 import path from 'node:path';
 
-/** Returns the entries of a source map's `sources` that lie in the project's dev/ directory. */
+/** Metro writes an index source map, with one section per module. */
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
+/** Returns the sources of `sourceMap` that lie in the project's dev/ directory. */
 export function listDevSources(
-  sources: string[],
+  sourceMap: IndexSourceMap,
   projectDirectory: string,
 ): string[] {
-  return sources
+  return sourceMap.sections
+    .flatMap(section => section.map.sources)
     .map(source =>
       path.relative(projectDirectory, path.resolve(projectDirectory, source)),
     )

@@ -34,5 +34,7 @@ it("lists only the sources in the project's dev directory", () => {
     '/app/node_modules/library/dev/index.js',
   ];
 
-  expect(listDevSources(sources, '/app')).toEqual(['dev/logins.json']);
+  expect(listDevSources({ sections: [{ map: { sources } }] }, '/app')).toEqual([
+    'dev/logins.json',
+  ]);
 });
