@@ -48,6 +48,19 @@ async def test_closed_shift_is_not_listed(driver_client, factory, driver, status
     assert await fetch_today_ids(driver_client) == (None, [])
 
 
+@pytest.mark.parametrize(
+    ("start_minutes", "is_reported"), [(-420, False), (-419, True), (1440, True), (1441, False)]
+)
+async def test_cancelled_shift_is_reported_only_around_now(
+    driver_client, factory, driver, start_minutes, is_reported
+):
+    await create_shift_id(factory, driver, start_minutes, status=ShiftStatus.CANCELLED)
+
+    today = (await driver_client.get("/shifts/today")).json()
+
+    assert (today["closedShift"] is not None) == is_reported
+
+
 async def test_another_drivers_shift_is_not_listed(other_driver_client, running_trip):
     assert await fetch_today_ids(other_driver_client) == (None, [])
 

@@ -3,15 +3,16 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import Select, and_, func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from wardiya.core.clock import get_now
-from wardiya.shifts.models import Shift, ShiftStatus
+from wardiya.shifts.models import OPEN_STATUSES, Shift, ShiftStatus
 
 CURRENT_SHIFT_HORIZON_HOURS = 24
+CLOSED_SHIFT_RETENTION = timedelta(hours=6)
 
 # The relationships that ShiftResponse reads.
 SHIFT_RESPONSE_OPTIONS = (
@@ -39,6 +40,23 @@ def select_current_shifts() -> Select[Shift]:
 
 async def find_current_shift(session: AsyncSession, driver_id: UUID) -> Shift | None:
     return await session.scalar(select_current_shifts().where(Shift.driver_id == driver_id))
+
+
+async def find_closed_shift(session: AsyncSession, driver_id: UUID) -> Shift | None:
+    """Return the shift that Today explains: just ended or missed, or cancelled while due."""
+    now = get_now()
+    return await session.scalar(
+        select(Shift)
+        .options(*SHIFT_RESPONSE_OPTIONS)
+        .where(
+            Shift.driver_id == driver_id,
+            Shift.status.not_in(OPEN_STATUSES),
+            Shift.planned_start <= now + timedelta(hours=CURRENT_SHIFT_HORIZON_HOURS),
+            func.coalesce(Shift.actual_end, Shift.planned_end) > now - CLOSED_SHIFT_RETENTION,
+        )
+        .order_by(func.coalesce(Shift.actual_end, Shift.planned_start).desc())
+        .limit(1)
+    )
 
 
 async def find_active_shift(session: AsyncSession, driver_id: UUID) -> Shift | None:

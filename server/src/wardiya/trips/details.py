@@ -10,7 +10,7 @@ from sqlalchemy.orm import joinedload, selectinload
 from wardiya.routes.models import RouteVersion
 from wardiya.routes.schemas import RouteVersionResponse
 from wardiya.shifts.models import Shift, ShiftStatus
-from wardiya.shifts.queries import SHIFT_RESPONSE_OPTIONS, find_current_shift
+from wardiya.shifts.queries import SHIFT_RESPONSE_OPTIONS, find_closed_shift, find_current_shift
 from wardiya.shifts.schemas import ShiftResponse
 from wardiya.trips.models import PassengerCount, StopEvent, Trip
 from wardiya.trips.queries import IS_COUNT_EFFECTIVE, SHIFT_TRIP_COUNT, TRIP_LOAD
@@ -76,6 +76,7 @@ async def fetch_shift_detail(session: AsyncSession, shift_id: UUID) -> ShiftDeta
 
 async def fetch_today(session: AsyncSession, driver_id: UUID) -> TodayResponse:
     current_shift = await find_current_shift(session, driver_id)
+    closed_shift = await find_closed_shift(session, driver_id)
     upcoming_rows = await session.execute(
         select(Shift, SHIFT_TRIP_COUNT)
         .options(*SHIFT_RESPONSE_OPTIONS)
@@ -90,4 +91,5 @@ async def fetch_today(session: AsyncSession, driver_id: UUID) -> TodayResponse:
             for shift, count in upcoming_rows
             if shift is not current_shift
         ],
+        closed_shift=ShiftResponse.model_validate(closed_shift) if closed_shift else None,
     )

@@ -85,3 +85,6 @@ class UpcomingShiftResponse(ShiftResponse):
 class TodayResponse(ApiModel):
     shift: ShiftDetailResponse | None
     upcoming_shifts: list[UpcomingShiftResponse]
+    closed_shift: ShiftResponse | None = Field(
+        description="The latest shift around now that was completed, cancelled or missed."
+    )
