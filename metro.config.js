@@ -1,6 +1,5 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
-
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 // Metro calls Promise.withResolvers, which Node 20 lacks.

@@ -9,10 +9,7 @@ import { createAppServices } from '../src/app-services';
 import { nativeAdapters } from '../src/platform/native';
 import { createFakePush } from './fakes/push.fake';
 
-const push = {
-  ...createFakePush(),
-  permission: nativeAdapters.push.permission,
-};
+const push = createFakePush(nativeAdapters.push.permission);
 // Android reaches this address after `adb reverse tcp:8000 tcp:8000`.
 const services = createAppServices(
   { ...nativeAdapters, push },

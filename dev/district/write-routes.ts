@@ -2,7 +2,6 @@
 // changing grid.mts or lines.mts.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { encode } from '@googlemaps/polyline-codec';
 
 import {

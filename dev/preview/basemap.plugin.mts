@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import type { Plugin } from 'vite';
 
 import { buildDistrictFeatures } from '../district/features.mts';

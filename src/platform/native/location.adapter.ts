@@ -122,7 +122,8 @@ export function createLocationAdapter(): LocationAdapter {
   // A new activity receives onLocation events only after another call to ready().
   AppState.addEventListener('change', state => {
     if (state === 'active' && activeNotice) {
-      applyTrackingState();
+      // A rejection means no GPS or no permission, and the app detects both itself.
+      applyTrackingState().catch(() => {});
     }
   });
 
