@@ -14,10 +14,12 @@ from wardiya.api.message_sockets import register_message_handlers
 from wardiya.api.middleware import RequireTlsMiddleware, ServerTimeMiddleware
 from wardiya.api.routers import ROUTERS
 from wardiya.api.sockets import register_connection_handler
+from wardiya.api.tracking_sockets import register_tracking_handlers
 from wardiya.core.context import AppContext, create_context
 from wardiya.core.errors import ErrorResponse
 from wardiya.core.settings import Settings
 from wardiya.scheduler import create_scheduler
+from wardiya.tracking.tracker import Tracker
 
 
 @asynccontextmanager
@@ -26,7 +28,8 @@ async def _manage_lifespan(api: FastAPI) -> AsyncIterator[None]:
     scheduler = create_scheduler(context)
     if api.state.runs_jobs:
         scheduler.start()
-    yield
+    async with api.state.tracker.run_background_tasks():
+        yield
     if scheduler.running:
         scheduler.shutdown()
     await context.database.engine.dispose()
@@ -54,7 +57,9 @@ def bind_api(api: FastAPI, context: AppContext, *, runs_jobs: bool = True) -> AS
     """Return the application that serves `api` and Socket.IO with the resources of `context`."""
     api.state.context = context
     api.state.runs_jobs = runs_jobs
+    api.state.tracker = Tracker(context)
     register_connection_handler(context)
+    register_tracking_handlers(context, api.state.tracker)
     register_message_handlers(context)
     app: ASGIApp = socketio.ASGIApp(context.realtime.server, ServerTimeMiddleware(api))
     return app

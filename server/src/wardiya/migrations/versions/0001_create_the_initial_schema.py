@@ -109,6 +109,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("gtfs_key", name=op.f("uq_routes_gtfs_key")),
     )
     op.create_table(
+        "segment_statistics",
+        sa.Column("segment_key", sa.Text(), nullable=False),
+        sa.Column("model_json", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("segment_key", name=op.f("pk_segment_statistics")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("staff_id", sa.Text(), nullable=False),
@@ -1006,6 +1012,7 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_table("vehicles")
     op.drop_table("users")
+    op.drop_table("segment_statistics")
     op.drop_table("routes")
     op.drop_index(op.f("ix_positions_recorded_at"), table_name="positions", postgresql_using="brin")
     op.drop_table("positions")
