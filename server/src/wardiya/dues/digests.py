@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from itertools import pairwise
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.clock import get_now
@@ -29,21 +30,26 @@ DigestKey = tuple[UUID, int]
 
 async def _claim_fares(session: AsyncSession, now: datetime) -> dict[Fare, int]:
     """Lock a batch of dues that have passed a new level, and return the level of each."""
-    passed_next_level = [
-        and_(Fare.notified_age_days == notified_level, is_older_than(next_level, now))
-        for notified_level, next_level in zip((0, *REMINDER_LEVELS), REMINDER_LEVELS, strict=False)
-    ]
-    rows = await session.execute(
-        select(Fare, is_paused(now))
-        .where(IS_DUE, or_(*passed_next_level), or_(Fare.notified_age_days == 0, ~is_paused(now)))
-        .limit(BATCH_SIZE)
-        # A settlement or a void locks its fares first and then waits for lock_notifications.
-        .with_for_update(of=Fare, key_share=True, skip_locked=True)
-    )
-    return {
-        fare: OVERDUE_LEVEL if is_account_paused else find_reached_level(fare.created_at, now)
-        for fare, is_account_paused in rows
-    }
+    levels: dict[Fare, int] = {}
+    # One query per level is a range scan of an index; their disjunction scans every due.
+    for notified_level, next_level in pairwise((0, *REMINDER_LEVELS)):
+        rows = await session.execute(
+            select(Fare, is_paused(now))
+            .where(
+                IS_DUE,
+                Fare.notified_age_days == notified_level,
+                is_older_than(next_level, now),
+                true() if next_level == OVERDUE_LEVEL else ~is_paused(now),
+            )
+            .order_by(Fare.created_at)
+            .limit(BATCH_SIZE - len(levels))
+            # A settlement or a void locks its fares first and then waits for lock_notifications.
+            .with_for_update(of=Fare, key_share=True, skip_locked=True)
+        )
+        for fare, is_account_paused in rows:
+            reached_level = find_reached_level(fare.created_at, now)
+            levels[fare] = OVERDUE_LEVEL if is_account_paused else reached_level
+    return levels
 
 
 async def _group_by_driver(session: AsyncSession, fares: Sequence[Fare]) -> dict[UUID, list[Fare]]:

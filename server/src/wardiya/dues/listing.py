@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, case, distinct, func, select
+from sqlalchemy import ColumnElement, Select, and_, case, distinct, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.clock import get_now
@@ -65,17 +65,17 @@ async def list_accounts(
 ) -> Page[AccountSummaryResponse]:
     now = get_now()
     conditions = await build_due_conditions(session, dispatcher, due_filter, now)
-    # Ordering needs one aggregate over all dues; the costlier ones run only for the page.
-    accounts = (
-        select(Fare.account_key, func.min(Fare.created_at).label("oldest_created_at"))
-        .where(*conditions)
-        .group_by(Fare.account_key)
-        .subquery()
+    # Paging through each account's oldest due stops after one page; GROUP BY would read every due.
+    dues = select(Fare.id, Fare.account_key, Fare.created_at).where(*conditions)
+    due, other_due = dues.subquery(), dues.subquery()
+    has_older_due = exists().where(
+        other_due.c.account_key == due.c.account_key,
+        tuple_(other_due.c.created_at, other_due.c.id) < tuple_(due.c.created_at, due.c.id),
     )
     rows, next_cursor = await fetch_page(
         session,
-        select(accounts.c.account_key),
-        [accounts.c.oldest_created_at, accounts.c.account_key],
+        select(due.c.account_key).where(~has_older_due),
+        [due.c.created_at, due.c.account_key],
         page,
     )
     vehicle_count = func.count(distinct(Fare.vehicle_id))

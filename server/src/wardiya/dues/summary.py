@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from decimal import Decimal
 
-from sqlalchemy import case, func, select
+from sqlalchemy import func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.clock import get_now
@@ -25,21 +25,17 @@ def _add_totals(totals: Sequence[DueTotal]) -> DueTotal:
 
 
 async def _fetch_bucket_totals(session: AsyncSession, now: datetime) -> list[BucketTotal]:
-    bucket = case(*((is_in_bucket(bucket, now), bucket.value) for bucket in AgeBucket))
-    rows = await session.execute(
+    # Each branch is a range of one index, and one statement gives them all the same snapshot.
+    branches = (
         select(
-            bucket.label("bucket"),
+            literal(bucket.value).label("bucket"),
             func.count().label("fare_count"),
-            func.sum(Fare.amount).label("amount"),
-        )
-        .where(IS_DUE)
-        .group_by("bucket")
-    )
-    totals = {row.bucket: BucketTotal.model_validate(row) for row in rows}
-    return [
-        totals.get(bucket, BucketTotal(bucket=bucket, fare_count=0, amount=Decimal(0)))
+            func.coalesce(func.sum(Fare.amount), 0).label("amount"),
+        ).where(IS_DUE, is_in_bucket(bucket, now))
         for bucket in AgeBucket
-    ]
+    )
+    totals = {row.bucket: row for row in await session.execute(union_all(*branches))}
+    return [BucketTotal.model_validate(totals[bucket]) for bucket in AgeBucket]
 
 
 async def summarize_dues(session: AsyncSession) -> DuesSummaryResponse:

@@ -61,7 +61,13 @@ Index(
     postgresql_include=["amount", "vehicle_id", "trip_id"],
     postgresql_where=IS_DUE,
 )
-Index("ix_fares_due_age", Fare.created_at, Fare.id, postgresql_where=IS_DUE)
+Index(
+    "ix_fares_due_age",
+    Fare.created_at,
+    Fare.id,
+    postgresql_include=["amount"],
+    postgresql_where=IS_DUE,
+)
 Index("ix_fares_due_level", Fare.notified_age_days, Fare.created_at, postgresql_where=IS_DUE)
 Index("ix_fares_due_vehicle", Fare.vehicle_id, postgresql_where=IS_DUE)
 Index("ix_fares_due_driver", Fare.driver_id, postgresql_where=IS_DUE)

@@ -585,6 +585,7 @@ def upgrade() -> None:
         "fares",
         ["created_at", "id"],
         unique=False,
+        postgresql_include=["amount"],
         postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
     )
     op.create_index(
@@ -943,6 +944,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_fares_due_age",
         table_name="fares",
+        postgresql_include=["amount"],
         postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
     )
     op.drop_index(
