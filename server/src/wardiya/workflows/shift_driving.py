@@ -9,6 +9,7 @@ from wardiya.core.clock import clamp_to_now
 from wardiya.core.database import load_entity
 from wardiya.core.idempotency import claim_local_id
 from wardiya.core.schemas import QueuedBody
+from wardiya.dues.reminders import remind_on_shift_start
 from wardiya.metrics.ratings import rate_completed_trip
 from wardiya.shifts.access import load_accessible_shift
 from wardiya.shifts.models import Shift, ShiftEndSource, ShiftStatus
@@ -37,6 +38,7 @@ async def record_shift_start(
     await apply_driver_start(session, shift, clamp_to_now(body.recorded_at))
     if was_missed and shift.status is ShiftStatus.ACTIVE:
         await change_trip_statuses(session, [shift.id], TripStatus.CANCELLED, TripStatus.SCHEDULED)
+    await remind_on_shift_start(session, shift)
     return shift
 
 
