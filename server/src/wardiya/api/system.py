@@ -6,6 +6,7 @@ from sqlalchemy import select
 from wardiya.api.dependencies import Context, Session
 from wardiya.core import rules
 from wardiya.core.schemas import ApiModel, Money
+from wardiya.shifts.queries import CURRENT_SHIFT_HORIZON_HOURS
 
 router = APIRouter(tags=["system"])
 
@@ -22,6 +23,7 @@ class ConfigResponse(ApiModel):
     max_account_ref_length: int = rules.MAX_ACCOUNT_REF_LENGTH
     overdue_after_hours: int = rules.OVERDUE_AFTER_HOURS
     start_window_minutes: int = rules.START_WINDOW_MINUTES
+    current_shift_horizon_hours: int = CURRENT_SHIFT_HORIZON_HOURS
     on_time_early_sec: int = rules.ON_TIME_EARLY_SEC
     on_time_late_sec: int = rules.ON_TIME_LATE_SEC
     arrival_radius_m: int = rules.ARRIVAL_RADIUS_M

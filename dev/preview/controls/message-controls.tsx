@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import type { Preview } from '../preview.interface';
+
+export function MessageControls(_: { preview: Preview }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,12 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
+
+configure({ asyncUtilTimeout: 10_000 });

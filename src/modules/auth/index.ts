@@ -1,0 +1,3 @@
+export { authModule } from './auth.module';
+export { SignInScreen } from './screens/sign-in/sign-in.screen';
+export { signIn, signOut } from './services/auth.service';

@@ -1,0 +1,19 @@
+import type { AppModule } from '../../shared';
+import { ar } from './translations/ar';
+import { en } from './translations/en';
+
+declare global {
+  namespace Wardiya {
+    interface Translations {
+      driving: typeof en;
+    }
+interface ScreenParams { Trip: {shiftId: string; tripId: string}; }
+
+  }
+}
+
+export const drivingModule: AppModule = {
+  name: 'driving',
+  translations: { en, ar },
+  
+};

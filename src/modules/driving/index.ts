@@ -1,0 +1,1 @@
+export { drivingModule } from './driving.module';

@@ -1,0 +1,1 @@
+export { duesModule } from './dues.module';

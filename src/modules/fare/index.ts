@@ -1,0 +1,1 @@
+export { fareModule } from './fare.module';

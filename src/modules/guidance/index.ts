@@ -1,0 +1,1 @@
+export { guidanceModule } from './guidance.module';

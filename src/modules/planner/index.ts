@@ -1,0 +1,1 @@
+export { plannerModule } from './planner.module';

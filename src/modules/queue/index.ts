@@ -1,0 +1,1 @@
+export { queueModule } from './queue.module';

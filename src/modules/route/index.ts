@@ -1,0 +1,1 @@
+export { routeModule } from './route.module';

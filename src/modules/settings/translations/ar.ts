@@ -1,0 +1,4 @@
+import type { ArabicTranslations } from '../../../core';
+import type { en } from './en';
+
+export const ar: ArabicTranslations<typeof en> = {};

@@ -1,0 +1,1 @@
+export { shiftModule } from './shift.module';

@@ -1,0 +1,1 @@
+export { tripModule } from './trip.module';

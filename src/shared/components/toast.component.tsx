@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { RADIUS, SPACING } from '../theme/theme';
+import { createStyles } from '../theme/theme.context';
+import { AppText } from './app-text.component';
+import { Icon } from './icon.component';
+import { Row } from './stack.component';
+
+type ToastTone = 'success' | 'danger';
+
+export function showToast(tone: ToastTone, text: string): void {
+  Toast.show({
+    type: tone,
+    text1: text,
+    visibilityTime: tone === 'danger' ? 5_000 : 2_000,
+  });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+function ToastCard({
+  tone,
+  text,
+}: {
+  tone: ToastTone;
+  text?: string;
+}): ReactElement {
+  const styles = useStyles();
+  const icon = tone === 'success' ? 'checkmark-circle' : 'alert-circle';
+  return (
+    <Row gap={SPACING.sm} style={[styles.toast, styles[tone]]}>
+      <Icon name={icon} color="white" size={22} />
+      <AppText variant="title" color="white" style={styles.text}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1, isVisible }) =>
+    isVisible && <ToastCard tone="success" text={text1} />,
+  danger: ({ text1, isVisible }) =>
+    isVisible && <ToastCard tone="danger" text={text1} />,
+};
+
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={top + SPACING.sm} />;
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  toast: {
+    maxWidth: '92%',
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.gap,
+    borderRadius: RADIUS.card,
+    boxShadow: shadows.floating,
+  },
+  success: { backgroundColor: colors.successSolid },
+  danger: { backgroundColor: colors.dangerSolid },
+  text: { flexShrink: 1 },
+}));
