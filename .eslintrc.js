@@ -52,18 +52,16 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: [
-    '*.generated.ts',
-    '/build',
-    '/server',
-    '/test-results',
-  ],
+  ignorePatterns: ['*.generated.ts', '/build', '/server', '/test-results'],
   rules: {
     'react/react-in-jsx-scope': 'off',
     'import/order': [
       'error',
       {
-        groups: [['builtin', 'external'], ['parent', 'sibling', 'index']],
+        groups: [
+          ['builtin', 'external'],
+          ['parent', 'sibling', 'index'],
+        ],
         'newlines-between': 'always',
       },
     ],

@@ -95,7 +95,9 @@ export function createFakeAdapters(storage: KeyValueStorage, map: MapAdapter) {
   return {
     ...deviceAdapters,
     state,
-    location: createFakeLocation(() => state.permissions.location === 'granted'),
+    location: createFakeLocation(
+      () => state.permissions.location === 'granted',
+    ),
     notifications: createFakeNotifications(
       () => state.permissions.notifications === 'granted',
     ),

@@ -12,7 +12,9 @@ export function createMemoryStorage(): KeyValueStorage {
       Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
     async setItem(key, value) {
       if (value.length > MAX_VALUE_LENGTH) {
-        throw new Error(`key=${key} has length=${value.length}, over the limit`);
+        throw new Error(
+          `key=${key} has length=${value.length}, over the limit`,
+        );
       }
       values.set(key, value);
     },

@@ -9,7 +9,10 @@ if (window.top === window && window.innerWidth >= MIN_DESK_WIDTH) {
     src: window.location.href,
   });
   root.className = 'desk';
-  root.append(frame, Object.assign(document.createElement('aside'), { id: 'panel' }));
+  root.append(
+    frame,
+    Object.assign(document.createElement('aside'), { id: 'panel' }),
+  );
 } else {
   // The shims must run before any library of the app is evaluated.
   await import('./browser-shims');

@@ -73,7 +73,10 @@ function DirectedApp({ services }: { services: AppServices }): ReactElement {
   );
 }
 
-export function startPreview(root: HTMLElement, panel: HTMLElement | null): void {
+export function startPreview(
+  root: HTMLElement,
+  panel: HTMLElement | null,
+): void {
   const preview = createPreview();
   window.preview = preview;
   createRoot(root).render(<DirectedApp services={preview.services} />);

@@ -5,7 +5,10 @@ import { createBasemapPlugin } from './basemap.plugin.mts';
 
 const BASE_EXTENSIONS = ['.mjs', '.js', '.mts', '.ts', '.jsx', '.tsx', '.json'];
 // Libraries ship their browser implementations as .web files.
-const extensions = [...BASE_EXTENSIONS.map(name => `.web${name}`), ...BASE_EXTENSIONS];
+const extensions = [
+  ...BASE_EXTENSIONS.map(name => `.web${name}`),
+  ...BASE_EXTENSIONS,
+];
 // React Native libraries publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 

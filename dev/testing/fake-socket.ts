@@ -37,7 +37,9 @@ export class FakeSocket {
   }
 
   readHandshakeToken(): Promise<string | undefined> {
-    return new Promise(resolve => this.options.auth(auth => resolve(auth.token)));
+    return new Promise(resolve =>
+      this.options.auth(auth => resolve(auth.token)),
+    );
   }
 
   acceptConnection(): void {

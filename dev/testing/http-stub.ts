@@ -71,13 +71,15 @@ export class HttpStub {
     const request: StubRequest = {
       route: `${config.method?.toUpperCase()} ${config.url}`,
       query: config.params ?? {},
-      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      body:
+        typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       authorization: config.headers.Authorization,
     };
     this.requests.push(request);
     const { [request.route]: handler = buildErrorResponse(404, 'not_found') } =
       this.handlers;
-    const result = typeof handler === 'function' ? await handler(request) : handler;
+    const result =
+      typeof handler === 'function' ? await handler(request) : handler;
     const { status, body, headers } =
       result instanceof StubResponse ? result : new StubResponse(200, result);
     return {

@@ -49,7 +49,10 @@ export function waitForState(
   });
 }
 
-export async function signInUser(services: AppServices, user: User): Promise<void> {
+export async function signInUser(
+  services: AppServices,
+  user: User,
+): Promise<void> {
   await services.tokenStore.saveTokens({
     userId: user.id,
     accessToken: `access-${user.id}`,
@@ -67,7 +70,9 @@ export async function launchApp({
   adapters = createTestAdapters(),
   http = new HttpStub({ 'GET /config': SERVER_CONFIG, ...handlers }),
 }: LaunchOptions = {}): Promise<LaunchedApp> {
-  const services = createAppServices(adapters, { serverUrl: 'https://server.test' });
+  const services = createAppServices(adapters, {
+    serverUrl: 'https://server.test',
+  });
   const app = { services, adapters, http };
   launchedApps.push(app);
   await waitForState(

@@ -40,5 +40,8 @@ export async function renderApp(options?: LaunchOptions): Promise<RenderedApp> {
   const app = await launchApp(options);
   render(<App services={app.services} />);
   await act(async () => {});
-  return { ...app, navigateWith: action => act(async () => action(navigation)) };
+  return {
+    ...app,
+    navigateWith: action => act(async () => action(navigation)),
+  };
 }

@@ -26,35 +26,41 @@ async function providePhone(
   provide: (phone: Phone) => Promise<void>,
 ): Promise<void> {
   const uncaughtErrors: string[] = [];
-  page.on('pageerror', error => uncaughtErrors.push(error.stack ?? error.message));
+  page.on('pageerror', error =>
+    uncaughtErrors.push(error.stack ?? error.message),
+  );
   const phone = new Phone(page, language);
-  await phone.launchApp(server.url).finally(() => expect(uncaughtErrors).toEqual([]));
+  await phone
+    .launchApp(server.url)
+    .finally(() => expect(uncaughtErrors).toEqual([]));
   await provide(phone);
   await page.close();
   expect(uncaughtErrors).toEqual([]);
 }
 
-export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>({
-  language: ['en', { option: true }],
-  workerServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-    async ({}, provide) => {
-      const server = await startServer();
-      await provide(server);
-      await server.stopServer();
+export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
+  {
+    language: ['en', { option: true }],
+    workerServer: [
+      // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+      async ({}, provide) => {
+        const server = await startServer();
+        await provide(server);
+        await server.stopServer();
+      },
+      { scope: 'worker', timeout: 120_000 },
+    ],
+    server: async ({ workerServer }, provide) => {
+      await workerServer.postControl('reset');
+      await provide(workerServer);
     },
-    { scope: 'worker', timeout: 120_000 },
-  ],
-  server: async ({ workerServer }, provide) => {
-    await workerServer.postControl('reset');
-    await provide(workerServer);
+    dispatcherApi: async ({ server }, provide) =>
+      provide(await server.createClient()),
+    phone: ({ page, server, language }, provide) =>
+      providePhone(page, server, language, provide),
+    otherPhone: async ({ browser, server, language }, provide) =>
+      providePhone(await browser.newPage(), server, language, provide),
   },
-  dispatcherApi: async ({ server }, provide) =>
-    provide(await server.createClient()),
-  phone: ({ page, server, language }, provide) =>
-    providePhone(page, server, language, provide),
-  otherPhone: async ({ browser, server, language }, provide) =>
-    providePhone(await browser.newPage(), server, language, provide),
-});
+);
 
 export { expect };

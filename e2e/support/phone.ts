@@ -70,7 +70,10 @@ export class Phone {
   }
 
   setAirplaneMode(isOn: boolean): Promise<void> {
-    return this.page.evaluate(value => window.preview.setAirplaneMode(value), isOn);
+    return this.page.evaluate(
+      value => window.preview.setAirplaneMode(value),
+      isOn,
+    );
   }
 
   setPermission(name: PermissionName, status: PermissionStatus): Promise<void> {

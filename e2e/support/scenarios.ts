@@ -22,7 +22,11 @@ export interface ShiftOptions {
 /** Creates a route of `STOPS`, a vehicle, a driver and a shift of two trips. */
 export async function planShift(
   dispatcherApi: ApiClient,
-  { login = logins.driver, fleetNo = '2140', startsInMinutes = 0 }: ShiftOptions = {},
+  {
+    login = logins.driver,
+    fleetNo = '2140',
+    startsInMinutes = 0,
+  }: ShiftOptions = {},
 ): Promise<Schemas['ShiftDetailResponse']> {
   const route = await dispatcherApi.post('/routes', {
     body: {

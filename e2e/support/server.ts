@@ -3,9 +3,7 @@ import { once } from 'node:events';
 import { resolve } from 'node:path';
 
 import logins from '../../dev/logins.json';
-import {
-  createApiClient,
-} from '../../src/core/api/api-client';
+import { createApiClient } from '../../src/core/api/api-client';
 import type { ApiClient } from '../../src/core/api/api.interface';
 import { createTransport } from '../../src/core/api/transport';
 import { createTokenStore } from '../../src/core/session/token-store';
@@ -45,7 +43,10 @@ export async function startServer(): Promise<TestServer> {
   const child = spawn(
     resolve(REPOSITORY_ROOT, 'server/.venv/bin/python'),
     ['-m', 'dev_server', '--temporary', '--port', '0'],
-    { cwd: resolve(REPOSITORY_ROOT, 'dev/server'), stdio: ['ignore', 'inherit', 'pipe'] },
+    {
+      cwd: resolve(REPOSITORY_ROOT, 'dev/server'),
+      stdio: ['ignore', 'inherit', 'pipe'],
+    },
   );
   const url = await new Promise<string>((resolveUrl, reject) => {
     child.stderr.on('data', (chunk: Buffer) => {

@@ -18,4 +18,23 @@ import { shiftModule } from './shift';
 import { todayModule } from './today';
 import { tripModule } from './trip';
 
-export const APP_MODULES: AppModule[] = [authModule, boardModule, drivingModule, duesModule, fareModule, fleetModule, guidanceModule, messageModule, notificationModule, plannerModule, profileModule, queueModule, reportModule, routeModule, settingsModule, shiftModule, todayModule, tripModule];
+export const APP_MODULES: AppModule[] = [
+  authModule,
+  boardModule,
+  drivingModule,
+  duesModule,
+  fareModule,
+  fleetModule,
+  guidanceModule,
+  messageModule,
+  notificationModule,
+  plannerModule,
+  profileModule,
+  queueModule,
+  reportModule,
+  routeModule,
+  settingsModule,
+  shiftModule,
+  todayModule,
+  tripModule,
+];

@@ -6,7 +6,12 @@ import { Column, lightColors, Logo } from '../shared';
 export function LaunchScreen(): ReactElement {
   const backgroundColor = lightColors.primary;
   return (
-    <Column flex={1} align="center" justify="center" style={{ backgroundColor }}>
+    <Column
+      flex={1}
+      align="center"
+      justify="center"
+      style={{ backgroundColor }}
+    >
       <Logo size={96} />
     </Column>
   );

@@ -74,7 +74,9 @@ export function RootNavigator(): ReactElement {
   const loadedUserId = useAppSelector(state => state.runtime.loadedUserId);
   return (
     <>
-      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
       {user === null && <SignInScreen />}
       {user !== null && user.id !== loadedUserId && <LaunchScreen />}
       {user !== null && user.id === loadedUserId && (

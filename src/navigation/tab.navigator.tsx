@@ -92,7 +92,10 @@ export function TabNavigator(): ReactElement {
     [tabs],
   );
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
       {tabs.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}

@@ -26,7 +26,8 @@ function LoginControls({ preview }: ControlProps): ReactElement {
             )
           }
         >
-          {login === logins.dispatcher ? 'Dispatcher' : 'Driver'} {login.staffId}
+          {login === logins.dispatcher ? 'Dispatcher' : 'Driver'}{' '}
+          {login.staffId}
         </button>
       ))}
       <p>{errorText || `Password: ${logins.password}`}</p>
@@ -46,7 +47,8 @@ function PhoneControls({ preview }: ControlProps): ReactElement {
     [
       'Deny notifications',
       permissions.notifications === 'denied',
-      isOn => preview.setPermission('notifications', isOn ? 'denied' : 'granted'),
+      isOn =>
+        preview.setPermission('notifications', isOn ? 'denied' : 'granted'),
     ],
     ['No map tiles', false, isOn => preview.setHasTiles(!isOn)],
   ];

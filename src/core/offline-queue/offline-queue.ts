@@ -71,7 +71,7 @@ export function createOfflineQueue(
       saveAndFlush(
         items =>
           findItem(items, write.body.localId) ??
-          buildItem(items, write as Write),
+          buildItem(items, write as unknown as Write),
       ),
     mergeWrite: (mergeKey, buildWrite) =>
       saveAndFlush(items => {
@@ -80,7 +80,7 @@ export function createOfflineQueue(
         );
         const write = buildWrite(
           unsentItem as Parameters<typeof buildWrite>[0],
-        ) as Write;
+        ) as unknown as Write;
         const item = buildItem(items, write);
         if (unsentItem) {
           item.sequence = unsentItem.sequence;

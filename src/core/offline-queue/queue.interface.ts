@@ -1,19 +1,24 @@
 import type { Schemas } from '../api/api.interface';
 
-declare global {
-  namespace Wardiya {
-    /** Request body by `POST /sync` kind. The module that enqueues a kind declares it. */
-    interface WriteBodies {
-      'fare.create': Schemas['FareCreate'];
-      'fare.void': Schemas['FareVoidCreate'];
-    }
-  }
+/** Request body by `POST /sync` kind. */
+interface WriteBodies {
+  'shift.start': Schemas['QueuedBody'];
+  'shift.end': Schemas['QueuedBody'];
+  'trip.start': Schemas['TripStart'];
+  'trip.end': Schemas['QueuedBody'];
+  'trip.arrival': Schemas['ArrivalCreate'];
+  'trip.count': Schemas['PassengerCountCreate'];
+  'fare.create': Schemas['FareCreate'];
+  'fare.void': Schemas['FareVoidCreate'];
+  'report.create': Schemas['ReportCreate'];
+  'message.send': Schemas['MessageCreate'];
+  'message.ack': Schemas['QueuedBody'];
 }
 
-export type WriteKind = keyof Wardiya.WriteBodies;
+export type WriteKind = keyof WriteBodies;
 
 type WriteFields<Kind extends WriteKind> = Omit<
-  Wardiya.WriteBodies[Kind],
+  WriteBodies[Kind],
   'localId' | 'recordedAt'
 >;
 

@@ -5,7 +5,7 @@ import type { AppState } from '../state.interface';
 import type { QueueItem, WriteKind } from './queue.interface';
 
 /** What a driver enters by hand, as opposed to starts, ends, arrivals and acknowledgements. */
-const ENTERED_KINDS: string[] = [
+const ENTERED_KINDS: WriteKind[] = [
   'trip.count',
   'fare.create',
   'report.create',

@@ -8,8 +8,6 @@ declare global {
     interface Translations {
       auth: typeof en;
     }
-
-
   }
 }
 

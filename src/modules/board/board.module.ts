@@ -8,12 +8,23 @@ declare global {
       board: typeof en;
     }
 
-interface TabParams { Board: undefined; }
+    interface TabParams {
+      Board: undefined;
+    }
   }
 }
 
 export const boardModule: AppModule = {
   name: 'board',
   translations: { en, ar },
-  tabs: [{name:'Board', role:'dispatcher', index:0, icon:'speedometer', component: () => null, useLabel: () => 'Board'}],
+  tabs: [
+    {
+      name: 'Board',
+      role: 'dispatcher',
+      index: 0,
+      icon: 'speedometer',
+      component: () => null,
+      useLabel: () => 'Board',
+    },
+  ],
 };

@@ -7,13 +7,13 @@ declare global {
     interface Translations {
       driving: typeof en;
     }
-interface ScreenParams { Trip: {shiftId: string; tripId: string}; }
-
+    interface ScreenParams {
+      Trip: { shiftId: string; tripId: string };
+    }
   }
 }
 
 export const drivingModule: AppModule = {
   name: 'driving',
   translations: { en, ar },
-  
 };

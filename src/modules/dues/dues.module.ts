@@ -8,12 +8,13 @@ declare global {
       dues: typeof en;
     }
 
-interface TabParams { Dues: undefined; }
+    interface TabParams {
+      Dues: undefined;
+    }
   }
 }
 
 export const duesModule: AppModule = {
   name: 'dues',
   translations: { en, ar },
-  
 };

@@ -7,13 +7,13 @@ declare global {
     interface Translations {
       fare: typeof en;
     }
-interface ScreenParams { Fares: {shiftId: string; tripId: string}; }
-
+    interface ScreenParams {
+      Fares: { shiftId: string; tripId: string };
+    }
   }
 }
 
 export const fareModule: AppModule = {
   name: 'fare',
   translations: { en, ar },
-  
 };

@@ -7,13 +7,16 @@ declare global {
     interface Translations {
       fleet: typeof en;
     }
-interface ScreenParams { Vehicles: undefined; VehicleEditor: {vehicleId?: string} | undefined; Drivers: undefined; DriverEditor: {driverId?: string} | undefined; }
-
+    interface ScreenParams {
+      Vehicles: undefined;
+      VehicleEditor: { vehicleId?: string } | undefined;
+      Drivers: undefined;
+      DriverEditor: { driverId?: string } | undefined;
+    }
   }
 }
 
 export const fleetModule: AppModule = {
   name: 'fleet',
   translations: { en, ar },
-  
 };

@@ -7,13 +7,10 @@ declare global {
     interface Translations {
       guidance: typeof en;
     }
-
-
   }
 }
 
 export const guidanceModule: AppModule = {
   name: 'guidance',
   translations: { en, ar },
-  
 };

@@ -7,13 +7,16 @@ declare global {
     interface Translations {
       message: typeof en;
     }
-interface ScreenParams { DriverThread: {driverId: string}; }
-interface TabParams { Messages: undefined; }
+    interface ScreenParams {
+      DriverThread: { driverId: string };
+    }
+    interface TabParams {
+      Messages: undefined;
+    }
   }
 }
 
 export const messageModule: AppModule = {
   name: 'message',
   translations: { en, ar },
-  
 };

@@ -7,13 +7,10 @@ declare global {
     interface Translations {
       notification: typeof en;
     }
-
-
   }
 }
 
 export const notificationModule: AppModule = {
   name: 'notification',
   translations: { en, ar },
-  
 };

@@ -7,13 +7,16 @@ declare global {
     interface Translations {
       planner: typeof en;
     }
-interface ScreenParams { ShiftPlanner: undefined; }
-interface TabParams { Shifts: undefined; }
+    interface ScreenParams {
+      ShiftPlanner: undefined;
+    }
+    interface TabParams {
+      Shifts: undefined;
+    }
   }
 }
 
 export const plannerModule: AppModule = {
   name: 'planner',
   translations: { en, ar },
-  
 };

@@ -8,12 +8,13 @@ declare global {
       profile: typeof en;
     }
 
-interface TabParams { Profile: undefined; }
+    interface TabParams {
+      Profile: undefined;
+    }
   }
 }
 
 export const profileModule: AppModule = {
   name: 'profile',
   translations: { en, ar },
-  
 };

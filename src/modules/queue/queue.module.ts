@@ -8,8 +8,9 @@ declare global {
     interface Translations {
       queue: typeof en;
     }
-interface ScreenParams { Queue: undefined; }
-
+    interface ScreenParams {
+      Queue: undefined;
+    }
   }
 }
 

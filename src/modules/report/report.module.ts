@@ -7,13 +7,16 @@ declare global {
     interface Translations {
       report: typeof en;
     }
-interface ScreenParams { NewReport: undefined; }
-interface TabParams { Inbox: undefined; }
+    interface ScreenParams {
+      NewReport: undefined;
+    }
+    interface TabParams {
+      Inbox: undefined;
+    }
   }
 }
 
 export const reportModule: AppModule = {
   name: 'report',
   translations: { en, ar },
-  
 };

@@ -7,13 +7,14 @@ declare global {
     interface Translations {
       route: typeof en;
     }
-interface ScreenParams { Routes: undefined; RouteEditor: {routeId?: string} | undefined; }
-
+    interface ScreenParams {
+      Routes: undefined;
+      RouteEditor: { routeId?: string } | undefined;
+    }
   }
 }
 
 export const routeModule: AppModule = {
   name: 'route',
   translations: { en, ar },
-  
 };

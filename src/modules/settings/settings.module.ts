@@ -7,13 +7,16 @@ declare global {
     interface Translations {
       settings: typeof en;
     }
-interface ScreenParams { Settings: undefined; }
-interface TabParams { Manage: undefined; }
+    interface ScreenParams {
+      Settings: undefined;
+    }
+    interface TabParams {
+      Manage: undefined;
+    }
   }
 }
 
 export const settingsModule: AppModule = {
   name: 'settings',
   translations: { en, ar },
-  
 };

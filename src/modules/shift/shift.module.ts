@@ -7,13 +7,10 @@ declare global {
     interface Translations {
       shift: typeof en;
     }
-
-
   }
 }
 
 export const shiftModule: AppModule = {
   name: 'shift',
   translations: { en, ar },
-  
 };

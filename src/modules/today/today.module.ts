@@ -7,13 +7,27 @@ declare global {
     interface Translations {
       today: typeof en;
     }
-interface ScreenParams { ShiftDetail: {shiftId: string}; ShiftSummary: {shiftId: string}; }
-interface TabParams { Today: undefined; }
+    interface ScreenParams {
+      ShiftDetail: { shiftId: string };
+      ShiftSummary: { shiftId: string };
+    }
+    interface TabParams {
+      Today: undefined;
+    }
   }
 }
 
 export const todayModule: AppModule = {
   name: 'today',
   translations: { en, ar },
-  tabs: [{name:'Today', role:'driver', index:0, icon:'today', component: () => null, useLabel: () => 'Today'}],
+  tabs: [
+    {
+      name: 'Today',
+      role: 'driver',
+      index: 0,
+      icon: 'today',
+      component: () => null,
+      useLabel: () => 'Today',
+    },
+  ],
 };

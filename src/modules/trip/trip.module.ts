@@ -7,13 +7,10 @@ declare global {
     interface Translations {
       trip: typeof en;
     }
-
-
   }
 }
 
 export const tripModule: AppModule = {
   name: 'trip',
   translations: { en, ar },
-  
 };

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { RADIUS, SIZE, SPACING } from '../theme/theme';
@@ -89,6 +93,10 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   },
   danger: { backgroundColor: colors.dangerSolid },
   dangerTinted: { backgroundColor: colors.dangerTint },
-  link: { minHeight: SIZE.touch, paddingHorizontal: SPACING.xs, gap: SPACING.xs },
+  link: {
+    minHeight: SIZE.touch,
+    paddingHorizontal: SPACING.xs,
+    gap: SPACING.xs,
+  },
   disabled: { backgroundColor: colors.border },
 }));

@@ -42,7 +42,11 @@ export function GroupedRow({
   const styles = useStyles();
   return (
     <View
-      style={[styles.frame, !isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}
+      style={[
+        styles.frame,
+        !isFirst && styles.joinedAbove,
+        !isLast && styles.joinedBelow,
+      ]}
     >
       {children}
     </View>

@@ -16,7 +16,14 @@ export function Logo({ size }: { size: number }): ReactElement {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      <Circle cx={21} cy={31} r={6.5} fill={primary} stroke={white} strokeWidth={5} />
+      <Circle
+        cx={21}
+        cy={31}
+        r={6.5}
+        fill={primary}
+        stroke={white}
+        strokeWidth={5}
+      />
       <Circle cx={75} cy={31} r={9} fill={accent} />
     </Svg>
   );

@@ -1,4 +1,7 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
@@ -98,7 +101,9 @@ export function PagedList<Item>({
       empty={data ? empty : placeholder}
       footer={hasNextPage ? pagingFooter : null}
       onRefresh={refetch}
-      onEndReached={() => hasNextPage && !query.isFetchingNextPage && fetchNextPage()}
+      onEndReached={() =>
+        hasNextPage && !query.isFetchingNextPage && fetchNextPage()
+      }
     />
   );
 }

@@ -1,5 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type RefreshControlProps } from 'react-native';
+import {
+  RefreshControl,
+  ScrollView,
+  View,
+  type RefreshControlProps,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

@@ -17,7 +17,12 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <Row style={styles.header}>
-      <AppText role="heading" variant="section" color="muted" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="section"
+        color="muted"
+        style={styles.title}
+      >
         {title}
       </AppText>
       {action && <Button variant="link" style={styles.action} {...action} />}

@@ -11,7 +11,11 @@ interface StatisticProps {
 }
 
 /** A number over its label. Siblings in a `Row` share the width equally. */
-export function Statistic({ value, label, color }: StatisticProps): ReactElement {
+export function Statistic({
+  value,
+  label,
+  color,
+}: StatisticProps): ReactElement {
   return (
     <Column accessible aria-label={`${label}: ${value}`} flex={1} gap={0}>
       <AppText

@@ -14,7 +14,11 @@ interface StatusChipProps {
   icon?: IconName;
 }
 
-export function StatusChip({ label, tone, icon }: StatusChipProps): ReactElement {
+export function StatusChip({
+  label,
+  tone,
+  icon,
+}: StatusChipProps): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
   const backgroundColor = useTheme().colors[background];
   return (

@@ -46,7 +46,10 @@ export function SyncBanner({
       return { text, icon: 'alert-circle', tone: 'danger' };
     }
     return isSendingSlowly
-      ? { text: t('syncBanner.sending', { count }), icon: 'cloud-upload-outline' }
+      ? {
+          text: t('syncBanner.sending', { count }),
+          icon: 'cloud-upload-outline',
+        }
       : null;
   }
 
@@ -56,7 +59,9 @@ export function SyncBanner({
       <View style={style}>
         <Banner
           {...content}
-          onPress={canOpenQueue ? () => navigation.navigate('Queue') : undefined}
+          onPress={
+            canOpenQueue ? () => navigation.navigate('Queue') : undefined
+          }
         />
       </View>
     )

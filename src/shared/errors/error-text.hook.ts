@@ -47,7 +47,8 @@ export function useShowFormError<Values extends FieldValues, Output>(
   const getErrorText = useErrorText();
   const showError = useShowError();
   return error => {
-    const { fields = [], details } = error instanceof ApiError ? error : ({} as Partial<ApiError>);
+    const { fields = [], details } =
+      error instanceof ApiError ? error : ({} as Partial<ApiError>);
     const formFields = fields.filter(
       ({ field }) => form.getValues(field as Path<Values>) !== undefined,
     );

@@ -42,7 +42,9 @@ export interface Formatters {
 }
 
 function formatNumber(value: number, fractionDigitCount = 0): string {
-  return value.toFixed(fractionDigitCount).replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+  return value
+    .toFixed(fractionDigitCount)
+    .replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 }
 
 /** Outside React, call this at the moment of use so that it has the current language. */
@@ -69,7 +71,9 @@ export function createFormatters({
     formatTime: instant => format.toAgencyTime(instant).format('HH:mm'),
     // The right-to-left mark makes the range read from the right on every platform.
     formatTimeRange: (start, end) =>
-      `${isArabic ? '\u200F' : ''}${format.formatTime(start)} – ${format.formatTime(end)}`,
+      `${isArabic ? '\u200F' : ''}${format.formatTime(
+        start,
+      )} – ${format.formatTime(end)}`,
     formatWeekday: (instant, width = 'long') =>
       getName(
         width === 'long' ? 'weekdays' : 'shortWeekdays',
@@ -92,7 +96,9 @@ export function createFormatters({
       const key = (['yesterday', 'today', 'tomorrow'] as const)[dayOffset + 1];
       return key
         ? t(`calendar.${key}`)
-        : `${format.formatWeekday(instant, 'short')} ${format.formatShortDate(instant)}`;
+        : `${format.formatWeekday(instant, 'short')} ${format.formatShortDate(
+            instant,
+          )}`;
     },
     formatDayTime: instant =>
       t('calendar.dayTime', {

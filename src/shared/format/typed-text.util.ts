@@ -1,4 +1,5 @@
-const INVISIBLE_CHARACTERS = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+const INVISIBLE_CHARACTERS =
+  /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 
 /** Returns trimmed `text` with ASCII digits and without direction marks. */
 export function normalizeDigits(text: string): string {

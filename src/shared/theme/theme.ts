@@ -64,8 +64,7 @@ export function createTheme(scheme: Theme['scheme'], isRtl: boolean): Theme {
     ]),
   ) as Theme['text'];
   if (!isRtl) {
-    text.section.letterSpacing = 0.7;
-    text.section.textTransform = 'uppercase';
+    text.section = { ...text.section, letterSpacing: 0.7, textTransform: 'uppercase' };
   }
   const shadows = {
     floating: `0 3px 12px ${colors.scrim}2E`,

@@ -50,7 +50,8 @@ export const en = {
     not_found: 'This no longer exists.',
     database_unavailable: 'The server is busy. Try again in a moment.',
     rate_limited: 'Too many attempts. Wait a minute and try again.',
-    validation_failed: 'Some details were not accepted. Check them and try again.',
+    validation_failed:
+      'Some details were not accepted. Check them and try again.',
     storage_failed:
       'Not saved: this phone could not store it. Free some space and try again.',
     unknown: 'That did not work. Try again in a moment.',

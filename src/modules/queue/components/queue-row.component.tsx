@@ -18,7 +18,7 @@ import {
   type IconName,
 } from '../../../shared';
 
-const KIND_ICONS: Record<WriteKind, IconName> & Record<string, IconName> = {
+const KIND_ICONS: Record<WriteKind, IconName> = {
   'shift.start': 'play-outline',
   'shift.end': 'stop-outline',
   'trip.start': 'navigate-outline',
@@ -60,7 +60,10 @@ export function QueueRow({
         )}
         leading={<IconCircle icon={KIND_ICONS[item.kind]} tone={tone} />}
         trailing={
-          <StatusChip tone={tone} label={t(isRefused ? 'refused' : 'waiting')} />
+          <StatusChip
+            tone={tone}
+            label={t(isRefused ? 'refused' : 'waiting')}
+          />
         }
       />
       {isRefused && (

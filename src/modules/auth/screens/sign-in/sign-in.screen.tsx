@@ -44,7 +44,11 @@ export function SignInScreen(): ReactElement {
           <AppText color="secondary">{t('tagline')}</AppText>
         </Column>
         {viewModel.errorText ? (
-          <Banner tone="danger" icon="alert-circle" text={viewModel.errorText} />
+          <Banner
+            tone="danger"
+            icon="alert-circle"
+            text={viewModel.errorText}
+          />
         ) : (
           viewModel.hasExpired && (
             <Banner icon="information-circle" text={t('expired')} />

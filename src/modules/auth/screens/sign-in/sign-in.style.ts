@@ -2,7 +2,12 @@ import { createStyles, RADIUS, SIZE, SPACING } from '../../../../shared';
 
 export const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, gap: SPACING.gutter, padding: SPACING.lg, paddingTop: SPACING.sm },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.gutter,
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
   language: {
     minHeight: SIZE.touch,
     alignSelf: 'flex-end',

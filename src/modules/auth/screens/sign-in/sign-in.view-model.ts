@@ -41,7 +41,9 @@ export function useSignInViewModel() {
   const errorText =
     typeof lockedUntil === 'string'
       ? // Rounded up, so that the lockout has ended at the time shown.
-        t('locked', { time: format.formatTime(Date.parse(lockedUntil) + 59_999) })
+        t('locked', {
+          time: format.formatTime(Date.parse(lockedUntil) + 59_999),
+        })
       : error && getErrorText(error);
 
   return {
