@@ -42,7 +42,6 @@ export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
   {
     language: ['en', { option: true }],
     workerServer: [
-      // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
       async ({}, provide) => {
         const server = await startServer();
         await provide(server);

@@ -64,7 +64,11 @@ export function createTheme(scheme: Theme['scheme'], isRtl: boolean): Theme {
     ]),
   ) as Theme['text'];
   if (!isRtl) {
-    text.section = { ...text.section, letterSpacing: 0.7, textTransform: 'uppercase' };
+    text.section = {
+      ...text.section,
+      letterSpacing: 0.7,
+      textTransform: 'uppercase',
+    };
   }
   const shadows = {
     floating: `0 3px 12px ${colors.scrim}2E`,

@@ -30,7 +30,8 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             hide_parameters=True,
-            connect_args={"options": "-c timezone=UTC"},
+            # JIT compilation adds over 100 ms to queries that run in a few.
+            connect_args={"options": "-c timezone=UTC -c jit=off"},
         )
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self._realtime = realtime
