@@ -11,7 +11,7 @@ export interface RouteProgress {
   /** Index of the furthest stop with an arrival, or -1. */
   arrivedStopIndex: number;
   previousFix: PlaneFix | null;
-  /** Consecutive fixes that did not match the line, up to and including `previousFix`. */
+  /** Fixes since the last match that contradict the position. 0 when `previousFix` matched. */
   unmatchedFixCount: number;
   /** First fix on a distant part of the line, kept until later fixes confirm or refute it. */
   rejoinFix: PlaneFix | null;

@@ -68,12 +68,19 @@ function applyUnmatchedFix(
   radiusM: number,
 ): ProgressUpdate {
   const arrivals = detectArrivalsOffLine(route, progress, fix, radiusM);
+  const rejoinFix = selectRejoinFix(route, progress, fix);
+  // In a terminal with many lanes the position can be on the wrong pass of the line. Such a bus is
+  // not off the route, unless it then fails to rejoin.
+  const isRejoinPending =
+    progress.distanceM > 0 &&
+    rejoinFix !== null &&
+    rejoinFix === progress.rejoinFix;
   const unmatchedProgress = {
     ...progress,
     arrivedStopIndex: arrivals.at(-1)?.stopIndex ?? progress.arrivedStopIndex,
     previousFix: fix,
-    unmatchedFixCount: progress.unmatchedFixCount + 1,
-    rejoinFix: selectRejoinFix(route, progress, fix),
+    unmatchedFixCount: progress.unmatchedFixCount + (isRejoinPending ? 0 : 1),
+    rejoinFix,
   };
   return {
     arrivals,
