@@ -21,6 +21,7 @@ export type Announcement = { key: string } & (
   | { kind: 'prepare'; maneuver: Maneuver; distanceM: number }
   | { kind: 'execute'; maneuver: Maneuver; followingManeuver: Maneuver | null }
   | { kind: 'nextStop'; stopIndex: number }
+  | { kind: 'hold'; untilMs: number }
   | { kind: 'offRoute' }
 );
 

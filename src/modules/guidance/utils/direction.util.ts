@@ -1,4 +1,4 @@
-import type { components } from '../../../core/api/schema.generated';
+import type { Schemas } from '../../../core';
 import type { Coordinate } from '../../../platform';
 import type { RouteProgress } from '../progress.interface';
 import { getNextStopIndex } from './matching.util';
@@ -13,7 +13,7 @@ import type { RouteGeometry } from './route-geometry.util';
 import { getPointAt } from './route-line.util';
 import { findIndexBeyond } from './search.util';
 
-export type Maneuver = components['schemas']['Maneuver'];
+export type Maneuver = Schemas['Maneuver'];
 
 /** A maneuver stays current this far past its point, while the bus is still turning. */
 const MANEUVER_EXIT_M = 10;
