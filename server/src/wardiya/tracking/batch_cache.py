@@ -88,7 +88,6 @@ class BatchCache(Generic[ValueT]):
         while self._pending_loads:
             await asyncio.sleep(BATCH_DELAY_SEC)
             keys = list(islice(self._pending_loads, self._batch_size))
-            futures = [self._pending_loads.pop(key) for key in keys]
             has_loaded = False
             try:
                 await self._load_batch(keys)
@@ -96,8 +95,8 @@ class BatchCache(Generic[ValueT]):
             except (SQLAlchemyError, TimeoutError) as error:
                 logger.warning("Could not load key_count=%d: %s", len(keys), type(error).__name__)
             finally:
-                for future in futures:
-                    future.set_result(has_loaded)
+                for key in keys:
+                    self._pending_loads.pop(key).set_result(has_loaded)
 
     async def _load_batch(self, keys: list[UUID]) -> None:
         async with asyncio.timeout(LOAD_TIMEOUT_SEC):
