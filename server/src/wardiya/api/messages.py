@@ -58,8 +58,7 @@ async def mark_thread_read(session: Session, principal: AnyUser, body: ThreadRea
 async def acknowledge_message(
     session: Session, principal: Driver, message_id: UUID, body: QueuedBody
 ) -> ReceiptResponse:
-    receipt = await receipts.acknowledge_message(session, principal, message_id, body)
-    return ReceiptResponse.model_validate(receipt)
+    return await receipts.acknowledge_message(session, principal, message_id, body)
 
 
 @router.get("/messages/{message_id}/receipts")
