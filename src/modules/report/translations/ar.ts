@@ -1,4 +1,82 @@
 import type { ArabicTranslations } from '../../../core';
 import type { en } from './en';
 
-export const ar: ArabicTranslations<typeof en> = {};
+export const ar: ArabicTranslations<typeof en> = {
+  category: {
+    breakdown: 'عطل',
+    accident: 'حادث',
+    delay: 'تأخير',
+    passenger_incident: 'واقعة مع راكب',
+    other: 'أخرى',
+  },
+  status: {
+    queued: 'بانتظار الإرسال',
+    open: 'مفتوح',
+    urgent: 'عاجل',
+    replied: 'تم الرد',
+    resolved: 'تم الحل',
+  },
+  tripLabel: 'الرحلة {{seq}} · المسار {{code}}',
+  routeLabel: 'المسار {{code}}',
+  form: {
+    title: 'بلاغ جديد',
+    subtitle: 'يصل مباشرة إلى غرفة العمليات',
+    question: 'ماذا حدث؟',
+    categoryMissing: 'اختر ما حدث.',
+    details: 'التفاصيل',
+    detailsPlaceholder: 'اختياري. ما الذي يجب أن تعرفه غرفة العمليات؟',
+    typingPaused: 'الكتابة متوقفة أثناء سير الحافلة. يكفي اختيار النوع.',
+    attached: 'يُرفق تلقائياً',
+    nearStop: 'قرب {{name}}',
+    location: 'موقعك',
+    accuracy: 'بدقة {{meters}} م',
+    locating: 'جارٍ تحديد موقعك…',
+    noLocation: 'الموقع غير متاح',
+    noLocationHint: 'يمكنك إرسال البلاغ من دونه',
+    noTrip: 'لا رحلة جارية',
+    noTripHint: 'سترى غرفة العمليات اسمك ووقت البلاغ',
+    send: 'إرسال البلاغ',
+    sent: 'البلاغ في طريقه إلى غرفة العمليات',
+    queued: 'حُفظ البلاغ وسيُرسل عند عودة الاتصال.',
+  },
+  own: {
+    title: 'بلاغاتي',
+    lastReply: 'غرفة العمليات: {{body}}',
+    emptyTitle: 'لا بلاغات بعد',
+    emptyMessage: 'أبلغ غرفة العمليات عن عطل أو حادث أو تأخير.',
+  },
+  inbox: {
+    title: 'الوارد',
+    sections: {
+      reports: 'البلاغات',
+      threads: 'السائقون',
+      broadcasts: 'التعميمات',
+    },
+    broadcast: 'تعميم',
+    empty: {
+      open: {
+        title: 'لا بلاغات مفتوحة',
+        message: 'تظهر بلاغات السائقين هنا فور إرسالها.',
+      },
+      resolved: {
+        title: 'لم يُحل أي بلاغ بعد',
+        message: 'تُحفظ هنا البلاغات التي تحلّها.',
+      },
+    },
+  },
+  detail: {
+    title: 'البلاغ',
+    map: 'موقع البلاغ',
+    noLocation: 'أُرسل من دون موقع.',
+    noText: 'لم تُضف تفاصيل.',
+    plannedStart: 'الانطلاق المقرر {{time}}',
+    replies: 'الردود',
+    noReplies: 'لا رد بعد.',
+    compose: 'اكتب رداً إلى السائق',
+    resolve: 'حل البلاغ',
+    resolved: 'تم حل البلاغ',
+    resolvedBy: 'حُلّ بواسطة {{name}} · {{time}}',
+    confirmTitle: 'حل البلاغ من دون رد؟',
+    confirmMessage: 'سيرى السائق أن البلاغ حُلّ من دون أي رد منك.',
+  },
+};

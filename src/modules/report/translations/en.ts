@@ -1,1 +1,81 @@
-export const en = {} as const;
+export const en = {
+  category: {
+    breakdown: 'Breakdown',
+    accident: 'Accident',
+    delay: 'Delay',
+    passenger_incident: 'Passenger incident',
+    other: 'Other',
+  },
+  status: {
+    queued: 'Queued',
+    open: 'Open',
+    urgent: 'Urgent',
+    replied: 'Replied',
+    resolved: 'Resolved',
+  },
+  tripLabel: 'Trip {{seq}} · route {{code}}',
+  routeLabel: 'Route {{code}}',
+  form: {
+    title: 'New report',
+    subtitle: 'Goes straight to dispatch',
+    question: 'What happened?',
+    categoryMissing: 'Choose what happened.',
+    details: 'Details',
+    detailsPlaceholder: 'Optional. What should dispatch know?',
+    typingPaused:
+      'Typing is off while the bus is moving. The category is enough.',
+    attached: 'Attached automatically',
+    nearStop: 'Near {{name}}',
+    location: 'Your location',
+    accuracy: 'Accurate to {{meters}} m',
+    locating: 'Finding your location…',
+    noLocation: 'No location',
+    noLocationHint: 'You can send the report without it',
+    noTrip: 'No trip running',
+    noTripHint: 'Dispatch will see your name and the time',
+    send: 'Send report',
+    sent: 'Report on its way to dispatch',
+    queued: 'Report saved. It will be sent when you are back online.',
+  },
+  own: {
+    title: 'My reports',
+    lastReply: 'Dispatch: {{body}}',
+    emptyTitle: 'No reports yet',
+    emptyMessage: 'Tell dispatch about a breakdown, an accident or a delay.',
+  },
+  inbox: {
+    title: 'Inbox',
+    sections: {
+      reports: 'Reports',
+      threads: 'Drivers',
+      broadcasts: 'Broadcasts',
+    },
+    broadcast: 'Broadcast',
+    empty: {
+      open: {
+        title: 'No open reports',
+        message: 'New reports from drivers appear here as they are sent.',
+      },
+      resolved: {
+        title: 'Nothing resolved yet',
+        message: 'Reports that you resolve are kept here.',
+      },
+    },
+  },
+  detail: {
+    title: 'Report',
+    map: 'Location of the report',
+    noLocation: 'Sent without a location.',
+    noText: 'No details were added.',
+    plannedStart: 'Planned departure {{time}}',
+    replies: 'Replies',
+    noReplies: 'No reply yet.',
+    compose: 'Reply to the driver',
+    resolve: 'Resolve',
+    resolved: 'Report resolved',
+    resolvedBy: 'Resolved by {{name}} · {{time}}',
+    confirmTitle: 'Resolve without a reply?',
+    confirmMessage:
+      'The driver will see the report as resolved, with no answer from you.',
+  },
+} as const;

@@ -1,0 +1,39 @@
+import type { Schemas } from '../../core';
+import type { en } from './translations/en';
+
+export type Message = Schemas['MessageResponse'];
+export type MessageContent = Schemas['MessageContent'];
+export type MessageAddress = Pick<
+  Schemas['MessageCreate'],
+  'toDriverId' | 'toRouteId'
+>;
+export type Broadcast = Schemas['BroadcastResponse'];
+
+/** A row of a thread: a stored message, or a driver's message that is still on the phone. */
+export type ThreadMessage = Pick<
+  Message,
+  'id' | 'audience' | 'kind' | 'body' | 'sentAt' | 'readAt' | 'ackAt'
+> &
+  Partial<Pick<Message, 'sender' | 'toRoute' | 'reportId'>> & {
+    isWaiting?: boolean;
+  };
+
+declare global {
+  namespace Wardiya {
+    interface Translations {
+      message: typeof en;
+    }
+    interface WriteBodies {
+      'message.send': Schemas['MessageCreate'];
+      'message.ack': Schemas['QueuedBody'];
+    }
+    interface TabParams {
+      Messages: undefined;
+    }
+    interface ScreenParams {
+      DriverThread: { driverId: string };
+      Broadcast: undefined;
+      BroadcastReceipts: { messageId: string };
+    }
+  }
+}

@@ -1,0 +1,37 @@
+import type { AppServices, Schemas } from '../../../core';
+import { messageKeys } from '../repositories/message.repository';
+import { CHAT_NOTIFICATION_ID } from './message-alerts.service';
+
+export async function acknowledgeInstruction(
+  { adapters, queue, realtime }: AppServices,
+  messageId: string,
+): Promise<void> {
+  const { body } = await queue.enqueueWrite({
+    kind: 'message.ack',
+    targetId: messageId,
+    // One id per instruction, so that a double tap stores one item.
+    body: { localId: `ack-${messageId}` },
+  });
+  realtime.emitEvent('message:ack', { ...body, messageId });
+  adapters.haptics.trigger('success');
+  adapters.notifications.cancel(messageId);
+}
+
+export async function markThreadRead(
+  { adapters, api, queryClient }: AppServices,
+  body: Schemas['ThreadReadRequest'],
+): Promise<void> {
+  adapters.notifications.cancel(CHAT_NOTIFICATION_ID);
+  await api.post('/messages/read', { body });
+  await queryClient.invalidateQueries({ queryKey: messageKeys.all });
+}
+
+/** A dispatcher's message is not queued: an instruction that leaves late may no longer be true. */
+export async function sendDispatchMessage(
+  { api, queryClient }: AppServices,
+  body: Schemas['MessageCreate'],
+): Promise<Schemas['MessageResponse']> {
+  const message = await api.post('/messages', { body });
+  queryClient.invalidateQueries({ queryKey: messageKeys.all });
+  return message;
+}

@@ -1,0 +1,78 @@
+import type { QueueItem, Schemas } from '../../../core';
+import type { Message, ThreadMessage } from '../message.interface';
+
+type AckWrite = QueueItem<'message.ack'>;
+
+export function isFromDriver(message: Pick<Message, 'audience'>): boolean {
+  return message.audience === 'dispatch';
+}
+
+function findAck(message: Message, acks: AckWrite[]): AckWrite | undefined {
+  return acks.find(ack => ack.targetId === message.id);
+}
+
+/** Returns the thread newest first. Of two copies of a message in `messages`, the later wins. */
+export function buildThread(
+  messages: Message[],
+  sends: QueueItem<'message.send'>[],
+  acks: AckWrite[],
+): ThreadMessage[] {
+  const storedMessages = [
+    ...new Map(messages.map(message => [message.id, message])).values(),
+  ]
+    .sort((first, second) => second.seq - first.seq)
+    .map(message => ({
+      ...message,
+      ackAt: message.ackAt ?? findAck(message, acks)?.body.recordedAt ?? null,
+    }));
+  const storedLocalIds = new Set(
+    messages.filter(isFromDriver).map(message => message.localId),
+  );
+  const queuedMessages = sends
+    .filter(({ body }) => !storedLocalIds.has(body.localId))
+    .map(
+      ({ body, status }): ThreadMessage => ({
+        id: body.localId,
+        audience: 'dispatch',
+        kind: 'chat',
+        body: body.body,
+        sentAt: body.recordedAt,
+        readAt: null,
+        ackAt: null,
+        isWaiting: status === 'waiting',
+      }),
+    );
+  return [...queuedMessages.reverse(), ...storedMessages];
+}
+
+export interface PendingSummary {
+  unreadCount: number;
+  unacknowledgedCount: number;
+  /** Messages that are unread, unacknowledged or both: the number on a badge. */
+  totalCount: number;
+  /** The oldest instruction that has not been acknowledged. */
+  instruction: Message | undefined;
+}
+
+/** The server's pending messages without those whose acknowledgement is in the queue. */
+export function summarizePending(
+  pending: Schemas['PendingMessagesResponse'] | undefined,
+  acks: AckWrite[],
+): PendingSummary {
+  const {
+    messages = [],
+    unreadCount = 0,
+    unacknowledgedCount = 0,
+    totalCount = 0,
+  } = pending ?? {};
+  const acknowledged = messages.filter(message => findAck(message, acks));
+  return {
+    unreadCount:
+      unreadCount - acknowledged.filter(({ readAt }) => !readAt).length,
+    unacknowledgedCount: unacknowledgedCount - acknowledged.length,
+    totalCount: totalCount - acknowledged.length,
+    instruction: messages.find(
+      message => message.kind === 'instruction' && !findAck(message, acks),
+    ),
+  };
+}

@@ -1,0 +1,36 @@
+import type { Schemas } from '../../core';
+import type { en } from './translations/en';
+
+export type Report = Schemas['ReportResponse'];
+export type ReportCategory = Schemas['ReportCategory'];
+export type ReportStatus = Schemas['ReportStatus'] | 'queued';
+export type InboxSection = 'reports' | 'threads' | 'broadcasts';
+
+/** A row of a driver's list. `id` is null until the server lists the report. */
+export interface OwnReport
+  extends Pick<
+    Report,
+    'localId' | 'category' | 'text' | 'createdAt' | 'replies'
+  > {
+  id: string | null;
+  status: ReportStatus;
+}
+
+declare global {
+  namespace Wardiya {
+    interface Translations {
+      report: typeof en;
+    }
+    interface WriteBodies {
+      'report.create': Schemas['ReportCreate'];
+    }
+    interface TabParams {
+      Inbox: { tab?: InboxSection } | undefined;
+    }
+    interface ScreenParams {
+      NewReport: undefined;
+      MyReports: undefined;
+      ReportDetail: { reportId: string };
+    }
+  }
+}

@@ -1,0 +1,33 @@
+import type { QueueItem } from '../../../core';
+import type { IconName } from '../../../shared';
+import type { OwnReport, Report, ReportCategory } from '../report.interface';
+
+export const CATEGORY_ICONS: Record<ReportCategory, IconName> = {
+  breakdown: 'construct-outline',
+  accident: 'car-outline',
+  delay: 'time-outline',
+  passenger_incident: 'people-outline',
+  other: 'ellipsis-horizontal',
+};
+
+/** The queued reports that the server does not list yet, then the stored ones; newest first. */
+export function mergeOwnReports(
+  reports: Report[],
+  writes: QueueItem<'report.create'>[],
+): OwnReport[] {
+  const storedLocalIds = new Set(reports.map(report => report.localId));
+  const queuedReports = writes
+    .filter(({ body }) => !storedLocalIds.has(body.localId))
+    .map(
+      ({ body, status }): OwnReport => ({
+        id: null,
+        localId: body.localId,
+        category: body.category,
+        text: body.text ?? '',
+        createdAt: body.recordedAt,
+        replies: [],
+        status: status === 'waiting' ? 'queued' : 'open',
+      }),
+    );
+  return [...queuedReports.reverse(), ...reports];
+}
