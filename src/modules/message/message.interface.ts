@@ -1,5 +1,4 @@
 import type { Schemas } from '../../core';
-import type { en } from './translations/en';
 
 export type Message = Schemas['MessageResponse'];
 export type MessageContent = Schemas['MessageContent'];
@@ -17,23 +16,3 @@ export type ThreadMessage = Pick<
   Partial<Pick<Message, 'sender' | 'toRoute' | 'reportId'>> & {
     isWaiting?: boolean;
   };
-
-declare global {
-  namespace Wardiya {
-    interface Translations {
-      message: typeof en;
-    }
-    interface WriteBodies {
-      'message.send': Schemas['MessageCreate'];
-      'message.ack': Schemas['QueuedBody'];
-    }
-    interface TabParams {
-      Messages: undefined;
-    }
-    interface ScreenParams {
-      DriverThread: { driverId: string };
-      Broadcast: undefined;
-      BroadcastReceipts: { messageId: string };
-    }
-  }
-}

@@ -1,3 +1,4 @@
+import type { Schemas } from '../../core';
 import type { AppModule } from '../../shared';
 import { ar } from './translations/ar';
 import { en } from './translations/en';
@@ -7,11 +8,17 @@ declare global {
     interface Translations {
       message: typeof en;
     }
-    interface ScreenParams {
-      DriverThread: { driverId: string };
+    interface WriteBodies {
+      'message.send': Schemas['MessageCreate'];
+      'message.ack': Schemas['QueuedBody'];
     }
     interface TabParams {
       Messages: undefined;
+    }
+    interface ScreenParams {
+      DriverThread: { driverId: string };
+      Broadcast: undefined;
+      BroadcastReceipts: { messageId: string };
     }
   }
 }

@@ -1,1 +1,2 @@
 export { reportModule } from './report.module';
+export { useOpenReportCount } from './hooks/open-report-count.hook';

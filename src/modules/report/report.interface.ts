@@ -1,5 +1,4 @@
 import type { Schemas } from '../../core';
-import type { en } from './translations/en';
 
 export type Report = Schemas['ReportResponse'];
 export type ReportCategory = Schemas['ReportCategory'];
@@ -14,23 +13,4 @@ export interface OwnReport
   > {
   id: string | null;
   status: ReportStatus;
-}
-
-declare global {
-  namespace Wardiya {
-    interface Translations {
-      report: typeof en;
-    }
-    interface WriteBodies {
-      'report.create': Schemas['ReportCreate'];
-    }
-    interface TabParams {
-      Inbox: { tab?: InboxSection } | undefined;
-    }
-    interface ScreenParams {
-      NewReport: undefined;
-      MyReports: undefined;
-      ReportDetail: { reportId: string };
-    }
-  }
 }

@@ -1,4 +1,6 @@
+import type { Schemas } from '../../core';
 import type { AppModule } from '../../shared';
+import type { InboxSection } from './report.interface';
 import { ar } from './translations/ar';
 import { en } from './translations/en';
 
@@ -7,11 +9,16 @@ declare global {
     interface Translations {
       report: typeof en;
     }
-    interface ScreenParams {
-      NewReport: undefined;
+    interface WriteBodies {
+      'report.create': Schemas['ReportCreate'];
     }
     interface TabParams {
-      Inbox: undefined;
+      Inbox: { tab?: InboxSection } | undefined;
+    }
+    interface ScreenParams {
+      NewReport: undefined;
+      MyReports: undefined;
+      ReportDetail: { reportId: string };
     }
   }
 }

@@ -53,7 +53,11 @@ describe('buildThread', () => {
   it('applies a queued acknowledgement', () => {
     const instruction = buildInstruction();
 
-    const [message] = buildThread([instruction], [], [buildAck(instruction.id)]);
+    const [message] = buildThread(
+      [instruction],
+      [],
+      [buildAck(instruction.id)],
+    );
 
     expect(message?.ackAt).toBe(RECORDED_AT);
   });

@@ -1,6 +1,8 @@
 import type { AppServices, Schemas } from '../../../core';
 import { messageKeys } from '../repositories/message.repository';
-import { CHAT_NOTIFICATION_ID } from './message-alerts.service';
+
+/** Chat messages replace each other in one notification; each instruction has its own. */
+export const CHAT_NOTIFICATION_ID = 'chat';
 
 export async function acknowledgeInstruction(
   { adapters, queue, realtime }: AppServices,
