@@ -1,3 +1,82 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from functools import partial
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, BackgroundTasks, Depends, Request
+from sqlalchemy import select
+from starlette.datastructures import UploadFile
+from starlette.types import Message
+
+from wardiya.api.dependencies import Context, Dispatcher, Paging, Session
+from wardiya.core.database import load_entity
+from wardiya.core.errors import InvalidFieldError
+from wardiya.core.pagination import Page, fetch_page
+from wardiya.gtfs import archive, imports
+from wardiya.gtfs.models import GtfsImport
+from wardiya.gtfs.schemas import GtfsImportResponse
+from wardiya.workflows.routes_import import import_feed
 
 router = APIRouter(tags=["gtfs"])
+
+_FORM_SCHEMA = {
+    "type": "object",
+    "required": ["file"],
+    "properties": {"file": {"type": "string", "format": "binary"}},
+}
+
+
+async def release_connection(context: Context, session: Session, _: Dispatcher) -> None:
+    """End the access check's transaction, so that a slow upload holds no database connection."""
+    await context.database.commit_transaction(session)
+
+
+async def receive_feed(request: Request) -> AsyncIterator[UploadFile]:
+    """FastAPI would store a declared file parameter before it checks the role or the size."""
+    archive.check_size(int(request.headers.get("content-length", 0)), archive.MAX_ARCHIVE_BYTES)
+    received_bytes = 0
+
+    async def receive_within_limit() -> Message:
+        nonlocal received_bytes
+        message = await request.receive()
+        received_bytes += len(message.get("body", b""))
+        archive.check_size(received_bytes, archive.MAX_ARCHIVE_BYTES)
+        return message
+
+    # The form stays open until the request's background task has ended.
+    async with Request(request.scope, receive_within_limit).form(max_files=1) as form:
+        if not isinstance(file := form.get("file"), UploadFile):
+            raise InvalidFieldError("file", "missing", "The multipart body has no file named file")
+        yield file
+
+
+@router.post(
+    "/gtfs-imports",
+    status_code=202,
+    dependencies=[Depends(release_connection)],
+    openapi_extra={"requestBody": {"content": {"multipart/form-data": {"schema": _FORM_SCHEMA}}}},
+)
+async def create_gtfs_import(
+    context: Context,
+    file: Annotated[UploadFile, Depends(receive_feed)],
+    background_tasks: BackgroundTasks,
+) -> GtfsImportResponse:
+    """Start importing a GTFS zip archive. Poll the list of imports for its progress and result."""
+    async with context.database.begin_transaction() as session:
+        gtfs_import = await imports.create_import(session, (file.filename or "")[:120])
+    run_import = partial(import_feed, context, file.file)
+    background_tasks.add_task(imports.track_import, context.database, gtfs_import.id, run_import)
+    return GtfsImportResponse.model_validate(gtfs_import)
+
+
+@router.get("/gtfs-imports")
+async def list_gtfs_imports(
+    session: Session, _: Dispatcher, page: Paging
+) -> Page[GtfsImportResponse]:
+    await imports.fail_stale_imports(session)
+    sort_keys = [GtfsImport.created_at, GtfsImport.id]
+    rows, next_cursor = await fetch_page(
+        session, select(GtfsImport), sort_keys, page, descending=True
+    )
+    items = [GtfsImportResponse.model_validate(row.GtfsImport) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)

@@ -11,12 +11,15 @@ from wardiya.routes.schemas import (
     RouteCreate,
     RoutePreviewRequest,
     RoutePreviewResponse,
+    RouteDeletionResponse,
     RouteResponse,
+    RouteUpdate,
     RouteSummary,
 )
 from wardiya.routes.versions import build_preview
 from wardiya.routing.factory import create_routing_provider
 from wardiya.routing.provider import RoutingProvider
+from wardiya.workflows import routes as route_workflows
 
 router = APIRouter(tags=["routes"])
 
@@ -62,3 +65,16 @@ async def preview_route(
 @router.get("/routes/{route_id}")
 async def get_route(session: Session, _: AnyUser, route_id: UUID) -> RouteResponse:
     return queries.build_route_response(await queries.load_route(session, route_id))
+
+
+@router.put("/routes/{route_id}")
+async def update_route(
+    session: Session, _: Dispatcher, provider: Routing, route_id: UUID, body: RouteUpdate
+) -> RouteResponse:
+    route = await route_workflows.update_route(session, route_id, body, provider)
+    return queries.build_route_response(route)
+
+
+@router.delete("/routes/{route_id}")
+async def delete_route(session: Session, _: Dispatcher, route_id: UUID) -> RouteDeletionResponse:
+    return await route_workflows.delete_route(session, route_id)

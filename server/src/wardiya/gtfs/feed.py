@@ -33,7 +33,9 @@ _READING_SHARE = 0.7
 
 @dataclass(frozen=True)
 class ImportedRoute:
-    gtfs_key: str
+    agency_name: str
+    route_id: str
+    direction_id: int
     body: RouteCreate
     version: RouteVersion
     has_feed_color: bool
@@ -105,8 +107,14 @@ def _convert_pattern(
         if error.response.fields[0].field != "polyline":
             raise
         version = build_version(body.model_copy(update={"polyline": None}), provider)
-    gtfs_key = f"{route.agency_name[:_MAX_NAME_LENGTH]}/{route.route_id}/{direction}"
-    return ImportedRoute(gtfs_key, body, version, has_feed_color=route.color is not None)
+    return ImportedRoute(
+        agency_name=route.agency_name[:_MAX_NAME_LENGTH],
+        route_id=route.route_id,
+        direction_id=direction,
+        body=body,
+        version=version,
+        has_feed_color=route.color is not None,
+    )
 
 
 def _convert_route(

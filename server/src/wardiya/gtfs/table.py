@@ -6,6 +6,7 @@ import operator
 import zipfile
 import zlib
 from collections.abc import Callable, Collection, Iterator, Mapping, Sequence
+from functools import lru_cache
 from typing import IO, Any
 
 from wardiya.gtfs.archive import REQUIRED_NAMES, FeedFile
@@ -28,6 +29,11 @@ def build_value_error(
         f"{file_name}, row {row_number}: {problem} {column}={value[:80]!r}",
         {"fileName": file_name, "row": row_number, "column": column, "value": value[:80]},
     )
+
+
+def _add_cache(parse: Parser) -> Parser:
+    """stop_times.txt repeats a few thousand distinct values over millions of rows."""
+    return lru_cache(maxsize=2**16)(lambda text: parse(text.strip()))
 
 
 class TableReader:
@@ -87,7 +93,7 @@ class TableReader:
         padding = [""] * len(header)
         indexes = [header.index(column) if column in header else -1 for column in parsers]
         select_fields = operator.itemgetter(*indexes, -1)
-        functions = list(parsers.values())
+        functions = [_add_cache(parse) for parse in parsers.values()]
         for row in reader:
             self.row_number = reader.line_num
             if self.row_number % _PROGRESS_ROW_COUNT == 0:
@@ -99,7 +105,7 @@ class TableReader:
                 continue
             fields = select_fields(row + padding)
             try:
-                yield tuple(map(operator.call, functions, map(str.strip, fields)))
+                yield tuple(map(operator.call, functions, fields))
             except (KeyError, ValueError):
                 self._raise_field_error(parsers, fields)
                 raise

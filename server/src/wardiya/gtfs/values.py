@@ -1,7 +1,6 @@
 """Parsers of GTFS field types. Each raises ValueError for a malformed value."""
 
 import re
-from functools import lru_cache
 
 BLANK_TIME = -1
 
@@ -50,7 +49,6 @@ def parse_color(text: str) -> str | None:
     return f"#{match[1]}" if match else None
 
 
-@lru_cache(maxsize=2**17)
 def parse_time(text: str) -> int:
     """Return seconds after the start of the service day, which may exceed 24 hours."""
     if not text:

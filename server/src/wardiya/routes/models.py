@@ -13,6 +13,7 @@ class Route(Entity):
     """One direction of a bus line, or a loop."""
 
     __tablename__ = "routes"
+    __table_args__ = (UniqueConstraint("gtfs_agency_name", "gtfs_route_id", "gtfs_direction_id"),)
 
     code: Mapped[str]
     name: Mapped[str]
@@ -22,8 +23,9 @@ class Route(Entity):
         ForeignKey("routes.id", ondelete="SET NULL")
     )
     archived_at: Mapped[datetime | None]
-    gtfs_key: Mapped[str | None] = mapped_column(unique=True)
-    """Agency, route_id and direction_id of an imported route."""
+    gtfs_agency_name: Mapped[str | None]
+    gtfs_route_id: Mapped[str | None]
+    gtfs_direction_id: Mapped[int | None]
 
     current_version: Mapped["RouteVersion"] = relationship(
         primaryjoin="and_(RouteVersion.route_id == Route.id, RouteVersion.is_current)",

@@ -25,20 +25,19 @@ async def create_route(
     """Return the new route with `current_version` and its `stops` loaded."""
     version = await asyncio.to_thread(build_version, body, provider or LineRoutingProvider())
     await lock_route_edits(session)
-    route = await insert_route(session, body, version)
+    route = Route()
+    await insert_route(session, route, body, version)
     await link_return_route(session, route, body.return_route_id)
     return route
 
 
 async def insert_route(
-    session: AsyncSession, body: RouteCreate, version: RouteVersion, gtfs_key: str | None = None
-) -> Route:
-    route = Route(gtfs_key=gtfs_key)
+    session: AsyncSession, route: Route, body: RouteCreate, version: RouteVersion
+) -> None:
     assign_label(route, body)
     session.add(route)
     await session.flush()
     await _insert_version(session, route, version)
-    return route
 
 
 def assign_label(route: Route, body: RouteCreate) -> None:
@@ -66,9 +65,13 @@ def _get_content(version: RouteVersion) -> list[object]:
     ]
 
 
+def has_same_content(first: RouteVersion, second: RouteVersion) -> bool:
+    return _get_content(first) == _get_content(second)
+
+
 async def replace_version(session: AsyncSession, route: Route, version: RouteVersion) -> bool:
     """Make `version` current, unless it equals the current one. Return whether it was stored."""
-    if _get_content(version) == _get_content(route.current_version):
+    if has_same_content(route.current_version, version):
         return False
     route.current_version.is_current = False
     await session.flush()

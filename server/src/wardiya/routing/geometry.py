@@ -10,6 +10,7 @@ from numpy.typing import NDArray
 from pyproj import Geod
 
 FloatArray = NDArray[np.float64]
+ComplexArray = NDArray[np.complex128]
 
 GEOD = Geod(ellps="WGS84")
 MAX_LINE_OFFSET_M = 150
@@ -18,6 +19,7 @@ MAX_LINE_OFFSET_M = 150
 # Where a line runs both ways along one street, a stop belongs to the pass that has it on the right.
 _LEFT_SIDE_COST_M = 2
 _TIE_BREAK_WEIGHT = 0.01
+_MIN_SEGMENT_LENGTH_M = 0.01
 
 
 class Point(NamedTuple):
@@ -42,11 +44,11 @@ class Line:
         rounded = np.round(np.array(points, dtype=np.float64).reshape(-1, 2), 5)
         if np.any(np.abs(rounded) > (90, 180)):
             raise ValueError("a point of the line is outside the range of latitude or longitude")
-        self.points = rounded[np.any(np.diff(rounded, axis=0, prepend=np.inf), axis=1)]
-        if len(self.points) < 2:
+        lengths_m = np.asarray(GEOD.line_lengths(rounded[:, 1], rounded[:, 0]))
+        if not np.any(is_distinct := lengths_m > _MIN_SEGMENT_LENGTH_M):
             raise ValueError("a line needs at least 2 distinct points")
-        segment_lengths = GEOD.line_lengths(self.points[:, 1], self.points[:, 0])
-        self.distances_m: FloatArray = np.concatenate(([0.0], np.cumsum(segment_lengths)))
+        self.points = rounded[np.append(True, is_distinct)]
+        self.distances_m: FloatArray = np.append(0.0, np.cumsum(lengths_m[is_distinct]))
         self.length_m = float(self.distances_m[-1])
 
     @classmethod
@@ -72,10 +74,10 @@ class Line:
         inner_points = [Point(*point) for point in inner.tolist()]
         return [self.interpolate_point(start_m), *inner_points, self.interpolate_point(end_m)]
 
-    def project_points(self, points: FloatArray) -> FloatArray:
-        """Return meters east and north of the line's first point."""
+    def project_points(self, points: FloatArray) -> ComplexArray:
+        """Return meters from the line's first point as north + i·east, so angles are headings."""
         azimuths, distances = _measure_polar(Point(*self.points[0]), points)
-        return np.column_stack((distances * np.sin(azimuths), distances * np.cos(azimuths)))
+        return np.asarray(distances * np.exp(1j * azimuths))
 
 
 @dataclass(frozen=True)
@@ -85,17 +87,15 @@ class LinePosition:
 
 
 def _project_on_segments(
-    line: Line, vertices: FloatArray, position: FloatArray
+    vertices: ComplexArray, distances_m: FloatArray, position: complex
 ) -> tuple[FloatArray, FloatArray]:
     """Return, per segment, the distance along the line of the nearest point and its offset."""
-    vectors = np.diff(vertices, axis=0)
-    relative = position - vertices[:-1]
-    squared_lengths = np.maximum((vectors**2).sum(axis=1), 1e-9)
-    fractions = np.clip((relative * vectors).sum(axis=1) / squared_lengths, 0, 1)
-    offsets = np.hypot(*(relative - vectors * fractions[:, None]).T)
-    is_left = vectors[:, 0] * relative[:, 1] > vectors[:, 1] * relative[:, 0]
-    distances = line.distances_m[:-1] + fractions * np.diff(line.distances_m)
-    return distances, offsets + is_left * _LEFT_SIDE_COST_M
+    vectors = vertices[1:] - vertices[:-1]
+    # The real part runs along the segment, and the imaginary part to its right.
+    relative = (position - vertices[:-1]) / vectors
+    fractions = relative.real.clip(0, 1)
+    offsets = np.abs((relative - fractions) * vectors) + (relative.imag < 0) * _LEFT_SIDE_COST_M
+    return distances_m[:-1] + fractions * (distances_m[1:] - distances_m[:-1]), offsets
 
 
 def _calculate_cost(offsets: FloatArray) -> FloatArray:
@@ -112,11 +112,11 @@ def match_points(line: Line, points: Sequence[Point]) -> list[LinePosition]:
     positions = line.project_points(np.array(points))
     indexes = np.arange(len(vertices) - 1)
 
-    previous_distances, offsets = _project_on_segments(line, vertices, positions[0])
+    previous_distances, offsets = _project_on_segments(vertices, line.distances_m, positions[0])
     costs = _calculate_cost(offsets) + _TIE_BREAK_WEIGHT * previous_distances
     predecessors = []
     for position in positions[1:]:
-        distances, offsets = _project_on_segments(line, vertices, position)
+        distances, offsets = _project_on_segments(vertices, line.distances_m, position)
         least_costs = np.minimum.accumulate(costs)
         least_indexes = np.maximum.accumulate(np.where(costs == least_costs, indexes, 0))
         advance_costs = np.append(np.inf, least_costs[:-1]) + _calculate_cost(offsets)
@@ -133,9 +133,10 @@ def match_points(line: Line, points: Sequence[Point]) -> list[LinePosition]:
     matches = []
     reached_m = 0.0
     for position, index in zip(positions, segment_indexes, strict=True):
-        distances, offsets = _project_on_segments(line, vertices, position)
-        is_on_line = offsets[index] + max(reached_m - distances[index], 0) <= MAX_LINE_OFFSET_M
+        ends = slice(index, index + 2)
+        [distance], [offset] = _project_on_segments(vertices[ends], line.distances_m[ends], position)
+        is_on_line = offset + max(reached_m - distance, 0) <= MAX_LINE_OFFSET_M
         if is_on_line:
-            reached_m = max(reached_m, float(distances[index]))
+            reached_m = max(reached_m, float(distance))
         matches.append(LinePosition(reached_m, bool(is_on_line)))
     return matches
