@@ -69,7 +69,9 @@ async def test_repeated_edit_succeeds(dispatcher_client, route):
 async def test_parallel_edits_all_succeed(dispatcher_client, route):
     responses = await asyncio.gather(
         *(
-            put_route(dispatcher_client, route["id"], stops=[build_stop(0, 0), build_stop(0, north_m)])
+            put_route(
+                dispatcher_client, route["id"], stops=[build_stop(0, 0), build_stop(0, north_m)]
+            )
             for north_m in (500, 600, 700, 800)
         )
     )

@@ -1,7 +1,6 @@
 from collections.abc import AsyncIterator
 from functools import partial
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Depends, Request
 from sqlalchemy import select
@@ -9,7 +8,6 @@ from starlette.datastructures import UploadFile
 from starlette.types import Message
 
 from wardiya.api.dependencies import Context, Dispatcher, Paging, Session
-from wardiya.core.database import load_entity
 from wardiya.core.errors import InvalidFieldError
 from wardiya.core.pagination import Page, fetch_page
 from wardiya.gtfs import archive, imports

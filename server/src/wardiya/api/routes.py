@@ -9,12 +9,12 @@ from wardiya.core.pagination import Page
 from wardiya.routes import queries, service
 from wardiya.routes.schemas import (
     RouteCreate,
+    RouteDeletionResponse,
     RoutePreviewRequest,
     RoutePreviewResponse,
-    RouteDeletionResponse,
     RouteResponse,
-    RouteUpdate,
     RouteSummary,
+    RouteUpdate,
 )
 from wardiya.routes.versions import build_preview
 from wardiya.routing.factory import create_routing_provider

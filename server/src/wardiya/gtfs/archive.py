@@ -1,12 +1,13 @@
 """The files of a feed, in a zip archive or a directory."""
 
+import io
 import zipfile
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from functools import partial
 from pathlib import Path, PurePosixPath
-from typing import IO, Callable
+from typing import IO
 
 from wardiya.core.errors import TooLargeError
 from wardiya.gtfs.errors import FeedError
@@ -59,7 +60,7 @@ def open_feed(source: FeedSource) -> Iterator[dict[str, FeedFile]]:
             paths = [*source.glob("*.txt"), *source.glob("*/*.txt")]
             yield _select_files(
                 {
-                    PurePosixPath(path): FeedFile(path.stat().st_size, partial(path.open, "rb"))
+                    PurePosixPath(path): FeedFile(path.stat().st_size, partial(io.FileIO, path))
                     for path in paths
                 }
             )

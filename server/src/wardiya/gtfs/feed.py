@@ -93,7 +93,7 @@ def _build_body(
         name=name[:_MAX_NAME_LENGTH],
         name_ar=_truncate_name(name_ar),
         color=route.color or _DEFAULT_COLORS[color_index],
-        polyline=polyline.encode(shape) if shape else None,
+        polyline=polyline.encode([*shape]) if shape else None,
         stops=stops,
     )
 
@@ -146,7 +146,9 @@ def read_feed(
         reader = TableReader(files, lambda fraction: report_progress(fraction * _READING_SHARE))
         arabic_names = ArabicNames(reader)
         routes = read_routes(reader, arabic_names)
-        patterns = read_patterns(reader, read_trips(reader, routes), read_stops(reader, arabic_names))
+        patterns = read_patterns(
+            reader, read_trips(reader, routes), read_stops(reader, arabic_names)
+        )
         shape_ids = {pattern.shape_id for group in patterns.values() for pattern in group}
         shapes = read_shapes(reader, shape_ids)
     feed = Feed()

@@ -4,6 +4,7 @@ import statistics
 from array import array
 from collections import defaultdict
 from dataclasses import dataclass
+from itertools import accumulate
 
 import numpy as np
 from numpy.typing import NDArray
@@ -11,6 +12,7 @@ from numpy.typing import NDArray
 from wardiya.gtfs import values
 from wardiya.gtfs.records import FeedRoute, FeedStop, FeedTrip
 from wardiya.gtfs.table import Parser, TableReader, build_value_error
+from wardiya.routing.geometry import FloatArray
 
 _FILE_NAME = "stop_times.txt"
 _DAY_SEC = 24 * 3600
@@ -46,38 +48,54 @@ def _read_stop_times(
     for row in reader.read_rows(_FILE_NAME, parsers):
         buffer.extend(row)
         buffer.append(reader.row_number)
-    rows = np.frombuffer(buffer, _STOP_TIME)
+    rows: StopTimes = np.frombuffer(buffer, _STOP_TIME)
     rows = rows[np.lexsort((rows["sequence"], rows["trip"]))]
-    is_repeat = (np.diff(rows["trip"], prepend=-1) == 0) & (np.diff(rows["sequence"], prepend=-1) == 0)
+    is_repeat = (np.diff(rows["trip"], prepend=-1) == 0) & (
+        np.diff(rows["sequence"], prepend=-1) == 0
+    )
     conflicts = rows[is_repeat & (np.diff(rows["stop"], prepend=-1) != 0)]
     if len(conflicts):
         row_number, sequence = int(conflicts["row_number"][0]), str(conflicts["sequence"][0])
         raise build_value_error(
             _FILE_NAME, row_number, "stop_sequence", sequence, "gtfs_duplicate_value"
         )
-    return rows[~is_repeat]
+    return np.delete(rows, is_repeat)
+
+
+def _calculate_medians(seconds: FloatArray) -> list[int | None]:
+    """Return the median of each column's values, or None for a column with only NaN."""
+    columns = (column[~np.isnan(column)].tolist() for column in seconds.T)
+    return [int(statistics.median(column)) if column else None for column in columns]
 
 
 def _calculate_times(stop_times: StopTimes) -> tuple[list[int | None], list[int]]:
     """Return the offsets and dwells of `stop_times`, which has one row per trip."""
-    given_arrivals = np.ma.masked_equal(stop_times["arrival"], values.BLANK_TIME)
-    given_departures = np.ma.masked_equal(stop_times["departure"], values.BLANK_TIME)
-    arrivals = np.ma.where(given_arrivals.mask, given_departures, given_arrivals)
-    departures = np.ma.where(given_departures.mask, given_arrivals, given_departures)
+    times = np.stack((stop_times["arrival"], stop_times["departure"])).astype(float)
+    times[times == values.BLANK_TIME] = np.nan
+    # A row that gives only one of its two times uses it for both.
+    arrivals, departures = np.where(np.isnan(times), times[::-1], times)
     arrivals[:, 0] = departures[:, 0]
+    offsets = arrivals - departures[:, :1]
     # Some feeds write the minutes after 23:59 as 00:00 instead of 24:00.
-    offsets = (arrivals - departures[:, :1] + _DAY_SEC // 24) % _DAY_SEC - _DAY_SEC // 24
-    is_backward = (offsets < np.maximum.accumulate(offsets.filled(0), axis=1)).filled(False)
-    if is_backward.any():
-        row_number = int(stop_times["row_number"][is_backward][0])
-        hours, seconds = divmod(int(arrivals[is_backward][0]), 3600)
+    offsets[offsets < -_DAY_SEC / 2] += _DAY_SEC
+    is_decreasing = offsets < np.fmax.accumulate(offsets, axis=1)
+    if is_decreasing.any():
+        row_number = int(stop_times["row_number"][is_decreasing][0])
+        hours, seconds = divmod(int(arrivals[is_decreasing][0]), 3600)
         time = f"{hours:02}:{seconds // 60:02}:{seconds % 60:02}"
-        raise build_value_error(_FILE_NAME, row_number, "arrival_time", time, "gtfs_decreasing_time")
-    medians = np.ma.median(offsets, axis=0).astype(int)
-    # Medians over different subsets of trips can decrease.
-    ordered = np.ma.array(np.maximum.accumulate(medians.filled(0)), mask=medians.mask)
-    dwells = np.ma.median(departures - arrivals, axis=0).filled(0).clip(0).astype(int)
-    return ordered.tolist(), dwells.tolist()
+        raise build_value_error(
+            _FILE_NAME, row_number, "arrival_time", time, "gtfs_decreasing_time"
+        )
+    medians = _calculate_medians(offsets)
+    # Medians over different subsets of the trips can decrease.
+    maximums = accumulate((median or 0 for median in medians), max)
+    return (
+        [
+            None if median is None else maximum
+            for median, maximum in zip(medians, maximums, strict=True)
+        ],
+        [max(dwell or 0, 0) for dwell in _calculate_medians(departures - arrivals)],
+    )
 
 
 def read_patterns(
@@ -95,7 +113,9 @@ def read_patterns(
     patterns: dict[FeedRoute, list[Pattern]] = defaultdict(list)
     for (route, direction), candidates in sorted(groups.items(), key=lambda item: item[0][1]):
         # Among equally common patterns, the one with more stops is chosen.
-        stop_times = np.stack(max(candidates.values(), key=lambda group: (len(group), len(group[0]))))
+        stop_times = np.stack(
+            max(candidates.values(), key=lambda group: (len(group), len(group[0])))
+        )
         shape_id = statistics.mode(trip_list[index].shape_id for index in stop_times["trip"][:, 0])
         pattern_stops = [stop_list[index] for index in stop_times["stop"][0]]
         patterns[route].append(

@@ -9,6 +9,7 @@ from collections.abc import Callable, Collection, Iterator, Mapping, Sequence
 from functools import lru_cache
 from typing import IO, Any
 
+from wardiya.core.errors import ErrorDetails
 from wardiya.gtfs.archive import REQUIRED_NAMES, FeedFile
 from wardiya.gtfs.errors import FeedError
 
@@ -87,8 +88,8 @@ class TableReader:
         for column in parsers:
             if column not in header and column not in optional:
                 message = f"{self.file_name}, row 1: the header has no column {column}"
-                details = {"fileName": self.file_name, "row": 1, "column": column}
-                raise FeedError("gtfs_missing_column", message, {**details})
+                details: ErrorDetails = {"fileName": self.file_name, "row": 1, "column": column}
+                raise FeedError("gtfs_missing_column", message, details)
         # Each row is padded, so that an absent column and an omitted trailing field are blank.
         padding = [""] * len(header)
         indexes = [header.index(column) if column in header else -1 for column in parsers]

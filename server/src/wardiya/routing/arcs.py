@@ -1,5 +1,6 @@
 """The corners of a line, and measurements of runs of corners."""
 
+import cmath
 import math
 from dataclasses import dataclass
 from itertools import groupby
@@ -48,7 +49,7 @@ class Arc:
     def width_m(self) -> float:
         """The largest sideways displacement from the course on which the arc is entered."""
         first = self.corners[0]
-        rotation = np.exp(-1j * np.radians(first.heading_before))
+        rotation = cmath.rect(1, -math.radians(first.heading_before))
         return max(abs(((each.position - first.position) * rotation).imag) for each in self.corners)
 
     def split_by_side(self) -> list["Arc"]:

@@ -134,7 +134,9 @@ def match_points(line: Line, points: Sequence[Point]) -> list[LinePosition]:
     reached_m = 0.0
     for position, index in zip(positions, segment_indexes, strict=True):
         ends = slice(index, index + 2)
-        [distance], [offset] = _project_on_segments(vertices[ends], line.distances_m[ends], position)
+        [distance], [offset] = _project_on_segments(
+            vertices[ends], line.distances_m[ends], position
+        )
         is_on_line = offset + max(reached_m - distance, 0) <= MAX_LINE_OFFSET_M
         if is_on_line:
             reached_m = max(reached_m, float(distance))

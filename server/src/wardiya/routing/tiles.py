@@ -2,6 +2,7 @@
 
 import json
 import subprocess
+from importlib.util import find_spec
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Any
@@ -29,21 +30,36 @@ def open_engine(tile_directory: Path) -> Any:
         return valhalla.Actor(_write_config(tile_directory, Path(directory)))
 
 
+def _convert_extract(osm_path: Path, pbf_path: Path) -> None:
+    """Valhalla reads only PBF, and ignores name:en and name:ar without a database of countries."""
+    import osmium
+
+    with osmium.SimpleWriter(pbf_path) as writer:
+        translated_ways = (
+            osmium.FileProcessor(osm_path)
+            .with_filter(osmium.filter.EntityFilter(osmium.osm.WAY))
+            .with_filter(osmium.filter.KeyFilter("name:en", "name:ar"))
+            .handler_for_filtered(writer)
+        )
+        for way in translated_ways:
+            tags = dict(way.tags)
+            names = dict.fromkeys(
+                tags[key] for key in ("name:en", "name:ar", "name") if key in tags
+            )
+            writer.add(way.replace(tags=tags | {"name": ";".join(names)}))
+
+
 def build_tiles(osm_path: Path, tile_directory: Path) -> None:
     """Write the tiles of an OpenStreetMap extract, in XML or PBF, to `tile_directory`."""
-    try:
-        import osmium
-        import valhalla
-    except ImportError:
+    if not (find_spec("osmium") and find_spec("valhalla")):
         message = "Building tiles needs Python 3.12 or later and `poetry install --extras routing`"
-        raise UnavailableError("routing_unavailable", message) from None
+        raise UnavailableError("routing_unavailable", message)
+    import valhalla
 
     with TemporaryDirectory() as directory:
-        # Valhalla reads only PBF.
         pbf_path = Path(directory) / "extract.osm.pbf"
         try:
-            with osmium.SimpleWriter(pbf_path) as writer:
-                osmium.apply(osm_path, writer)
+            _convert_extract(osm_path, pbf_path)
         except RuntimeError as error:
             message = f"osm_path={osm_path} is not an OpenStreetMap extract: {error}"
             raise UnavailableError("routing_unavailable", message) from None

@@ -36,6 +36,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("agency_date", name=op.f("pk_daily_emails")),
     )
     op.create_table(
+        "gtfs_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running", "succeeded", "failed", name="importstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("error", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gtfs_imports")),
+    )
+    op.create_index(
+        "uq_gtfs_imports_running",
+        "gtfs_imports",
+        ["status"],
+        unique=True,
+        postgresql_where=sa.text("status = 'running'"),
+    )
+    op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("local_id", sa.Text(), nullable=False),
@@ -99,6 +124,9 @@ def upgrade() -> None:
         sa.Column("return_route_id", sa.Uuid(), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("gtfs_key", sa.Text(), nullable=True),
+        sa.Column("gtfs_agency_name", sa.Text(), nullable=True),
+        sa.Column("gtfs_route_id", sa.Text(), nullable=True),
+        sa.Column("gtfs_direction_id", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["return_route_id"],
             ["routes.id"],
@@ -106,7 +134,12 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_routes")),
-        sa.UniqueConstraint("gtfs_key", name=op.f("uq_routes_gtfs_key")),
+        sa.UniqueConstraint(
+            "gtfs_agency_name",
+            "gtfs_route_id",
+            "gtfs_direction_id",
+            name=op.f("uq_routes_gtfs_agency_name_gtfs_route_id_gtfs_direction_id"),
+        ),
     )
     op.create_table(
         "segment_statistics",
@@ -1022,6 +1055,12 @@ def downgrade() -> None:
     op.drop_table("latest_positions")
     op.drop_table("job_runs")
     op.drop_table("idempotency_keys")
+    op.drop_index(
+        "uq_gtfs_imports_running",
+        table_name="gtfs_imports",
+        postgresql_where=sa.text("status = 'running'"),
+    )
+    op.drop_table("gtfs_imports")
     op.drop_table("daily_emails")
     op.drop_table("api_keys")
     op.drop_table("account_pauses")
