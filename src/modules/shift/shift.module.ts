@@ -1,4 +1,5 @@
 import type { AppModule } from '../../shared';
+import { cacheShifts } from './services/schedule.service';
 import { ar } from './translations/ar';
 import { en } from './translations/en';
 
@@ -13,4 +14,5 @@ declare global {
 export const shiftModule: AppModule = {
   name: 'shift',
   translations: { en, ar },
+  tasks: { driver: [cacheShifts] },
 };

@@ -1,4 +1,7 @@
+import { useTranslation } from 'react-i18next';
+
 import type { AppModule } from '../../shared';
+import { TodayScreen } from './screens/today/today.screen';
 import { ar } from './translations/ar';
 import { en } from './translations/en';
 
@@ -8,7 +11,6 @@ declare global {
       today: typeof en;
     }
     interface ScreenParams {
-      ShiftDetail: { shiftId: string };
       ShiftSummary: { shiftId: string };
     }
     interface TabParams {
@@ -26,8 +28,8 @@ export const todayModule: AppModule = {
       role: 'driver',
       index: 0,
       icon: 'today',
-      component: () => null,
-      useLabel: () => 'Today',
+      component: TodayScreen,
+      useLabel: () => useTranslation('today').t('tab'),
     },
   ],
 };

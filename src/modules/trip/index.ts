@@ -1,1 +1,21 @@
+export { DelayChip } from './components/delay-chip.component';
+export { useTripPrediction } from './hooks/prediction.hook';
+export {
+  adjustCount,
+  endTrip,
+  recordArrival,
+  startTrip,
+} from './services/trip-writes.service';
 export { tripModule } from './trip.module';
+export {
+  classifyDelay,
+  PUNCTUALITY_TONES,
+  type Punctuality,
+} from './utils/delay.util';
+export {
+  findNextStopEvent,
+  findOpenTrip,
+  getStopCounts,
+  getTripStops,
+  summarizeTrips,
+} from './utils/trip.util';

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EmptyState,
+  QueryView,
+  Screen,
+  ScrollContent,
+} from '../../../../shared';
+import { ClosedShiftRow } from '../../components/closed-shift-row.component';
+import { ShiftCard } from '../../components/shift-card.component';
+import { UpcomingShifts } from '../../components/upcoming-shifts.component';
+import { useTodayViewModel } from './today.view-model';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation('today');
+  const viewModel = useTodayViewModel();
+  const { query, openDetail } = viewModel;
+  return (
+    <Screen isLarge title={viewModel.greeting} subtitle={viewModel.date}>
+      <QueryView query={query} skeletonCardHeight={270}>
+        {({ currentShift: shift, closedShift, upcomingShifts }) => (
+          <ScrollContent onRefresh={query.refetch}>
+            {closedShift && shift?.status !== 'active' && (
+              <ClosedShiftRow
+                shift={closedShift}
+                onPress={() => viewModel.openClosedShift(closedShift)}
+              />
+            )}
+            {shift ? (
+              <ShiftCard
+                shift={shift}
+                onOpenDetail={() => openDetail(shift.id)}
+                onOpenTrip={tripId => viewModel.openTrip(shift.id, tripId)}
+                onStart={() => viewModel.handleStart(shift)}
+                onEnd={() => viewModel.handleEnd(shift)}
+              />
+            ) : (
+              <EmptyState
+                icon="cafe-outline"
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={{
+                  label: t('empty.action'),
+                  icon: 'chatbubbles-outline',
+                  onPress: viewModel.openMessages,
+                }}
+              />
+            )}
+            {upcomingShifts.length > 0 && (
+              <UpcomingShifts shifts={upcomingShifts} onPress={openDetail} />
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
