@@ -1,4 +1,6 @@
 import type { AppModule } from '../../shared';
+import { LocationDisclosure } from './components/location-disclosure.component';
+import { trackShifts } from './services/tracking.service';
 import { ar } from './translations/ar';
 import { en } from './translations/en';
 
@@ -13,4 +15,6 @@ declare global {
 export const guidanceModule: AppModule = {
   name: 'guidance',
   translations: { en, ar },
+  tasks: { driver: [trackShifts] },
+  overlays: { driver: LocationDisclosure },
 };

@@ -1,4 +1,9 @@
+export { DirectionCard } from './components/direction-card.component';
+export { GuidanceCard } from './components/guidance-card.component';
+export { LocationOffBanner } from './components/location-off-banner.component';
 export { guidanceModule } from './guidance.module';
+export { useDirection } from './hooks/direction.hook';
+export { useLocationAccess } from './hooks/location-access.hook';
 export { useIsBusMoving } from './hooks/motion.hook';
 export { getLastFix, isBusMoving } from './services/motion.service';
 export * from './store/guidance.selector';
@@ -8,6 +13,7 @@ export {
   tripProgressReducer,
 } from './store/trip-progress.slice';
 export * from './utils/estimate.util';
+export { calculateGeodesicDistance } from './utils/plane.util';
 export { isOffLine } from './utils/progress.util';
 export {
   getCoordinateAt,
