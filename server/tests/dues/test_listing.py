@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.dues import create_due, fetch_field, fetch_items, post_due
+from tests.support.dues import create_due, fetch_field, fetch_items, post_due, post_settlement
 
 
 @pytest.fixture
@@ -121,6 +121,20 @@ async def test_invalid_filter_returns_422(dispatcher_client, params):
     response = await dispatcher_client.get("/dues", params=params)
 
     assert response.status_code == 422
+
+
+async def test_recent_accounts_are_the_drivers_own_even_when_settled(
+    factory, past_trip, other_trip, driver_client, dispatcher_client
+):
+    await create_due(factory, past_trip, timedelta(hours=3), "AC-1")
+    await create_due(factory, past_trip, timedelta(hours=2), "AC-1")
+    await create_due(factory, other_trip, timedelta(hours=2), "AC-9")
+    newest_due = await create_due(factory, past_trip, timedelta(hours=1), "AC-2")
+    await post_settlement(dispatcher_client, newest_due)
+
+    response = await driver_client.get("/dues/recent-accounts")
+
+    assert response.json() == {"accountRefs": ["AC-2", "AC-1"]}
 
 
 async def test_driver_sees_own_dues_without_a_shift(factory, past_trip, driver_client):

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Response
 
-from wardiya.api.dependencies import AnyUser, Context, Dispatcher, Paging, Session
+from wardiya.api.dependencies import AnyUser, Context, Dispatcher, Driver, Paging, Session
 from wardiya.core.clock import get_now
 from wardiya.core.pagination import Page
 from wardiya.dues import accounts, listing
@@ -21,6 +21,7 @@ from wardiya.dues.schemas import (
     DuesSummaryResponse,
     EmailResponse,
     PauseUpdate,
+    RecentAccountsResponse,
     ReminderCreate,
     ReminderResponse,
 )
@@ -38,6 +39,12 @@ async def list_dues(
 ) -> Page[DueResponse]:
     """Pending post-paid fares, oldest first. A driver gets their own and their vehicle's."""
     return await listing.list_dues(session, principal, due_filter, page)
+
+
+@router.get("/dues/recent-accounts")
+async def list_recent_accounts(session: Session, principal: Driver) -> RecentAccountsResponse:
+    account_refs = await listing.list_recent_account_refs(session, principal)
+    return RecentAccountsResponse(account_refs=account_refs)
 
 
 @router.get("/dues/summary")

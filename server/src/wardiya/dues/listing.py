@@ -17,6 +17,8 @@ from wardiya.trips.models import Trip
 from wardiya.users.models import Principal, User
 from wardiya.vehicles.models import Vehicle
 
+RECENT_FARE_COUNT = 50
+
 _HIDDEN_FROM_OTHER_DRIVERS = {"trip_id": None, "local_id": None, "driver_name": None}
 
 
@@ -58,6 +60,17 @@ async def list_dues(
             due = due.model_copy(update=_HIDDEN_FROM_OTHER_DRIVERS)
         items.append(due)
     return Page(items=items, next_cursor=next_cursor)
+
+
+async def list_recent_account_refs(session: AsyncSession, driver: Principal) -> list[str]:
+    """Return the accounts of the driver's latest post-paid fares, settled or not, newest first."""
+    rows = await session.execute(
+        select(Fare.account_key, Fare.account_ref)
+        .where(Fare.driver_id == driver.id, Fare.account_key.is_not(None), Fare.voided_at.is_(None))
+        .order_by(Fare.created_at.desc())
+        .limit(RECENT_FARE_COUNT)
+    )
+    return list({row.account_key: row.account_ref for row in rows}.values())
 
 
 async def list_accounts(

@@ -72,6 +72,10 @@ class AccountLabel(ApiModel):
     account_ref: str
 
 
+class RecentAccountsResponse(ApiModel):
+    account_refs: list[str]
+
+
 class AccountSummaryResponse(AccountLabel):
     """The totals of the account's dues that match the filter."""
 

@@ -71,6 +71,12 @@ Index(
 Index("ix_fares_due_level", Fare.notified_age_days, Fare.created_at, postgresql_where=IS_DUE)
 Index("ix_fares_due_vehicle", Fare.vehicle_id, postgresql_where=IS_DUE)
 Index("ix_fares_due_driver", Fare.driver_id, postgresql_where=IS_DUE)
+Index(
+    "ix_fares_postpaid_driver",
+    Fare.driver_id,
+    Fare.created_at,
+    postgresql_where=Fare.account_key.is_not(None),
+)
 
 
 class FareVoid(Entity):
