@@ -642,6 +642,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
     )
+    op.create_index(
+        "ix_fares_postpaid_driver",
+        "fares",
+        ["driver_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("account_key IS NOT NULL"),
+    )
     op.create_index(op.f("ix_fares_trip_id"), "fares", ["trip_id"], unique=False)
     op.create_table(
         "passenger_counts",
@@ -959,6 +966,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_passenger_counts_trip_id"), table_name="passenger_counts")
     op.drop_table("passenger_counts")
     op.drop_index(op.f("ix_fares_trip_id"), table_name="fares")
+    op.drop_index(
+        "ix_fares_postpaid_driver",
+        table_name="fares",
+        postgresql_where=sa.text("account_key IS NOT NULL"),
+    )
     op.drop_index(
         "ix_fares_due_vehicle",
         table_name="fares",

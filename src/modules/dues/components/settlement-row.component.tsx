@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconCircle, ListRow, toFils, useFormatters } from '../../../shared';
+import type { Settlement } from '../dues.interface';
+import { RowAmount } from './row-amount.component';
+
+interface SettlementRowProps {
+  settlement: Settlement;
+  onPress(): void;
+}
+
+export function SettlementRow({
+  settlement,
+  onPress,
+}: SettlementRowProps): ReactElement {
+  const { t } = useTranslation(['dues', 'notification']);
+  const format = useFormatters();
+  const { accounts, receiptNumber } = settlement;
+  return (
+    <ListRow
+      hasChevron
+      title={format.joinParts(...accounts.map(account => account.accountRef))}
+      subtitle={format.joinParts(
+        format.formatDayTime(settlement.settledAt),
+        settlement.dispatcherName,
+        receiptNumber && t('history.receipt', { receiptNumber }),
+      )}
+      subtitleLineCount={0}
+      leading={<IconCircle icon="checkmark" tone="success" />}
+      trailing={
+        <RowAmount
+          amountFils={toFils(settlement.amount)}
+          caption={t('dispatcher.settled')}
+          tone="success"
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
