@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 import aiofiles.os
-from fastapi import APIRouter, Query, UploadFile
+from fastapi import APIRouter, Depends, Query, UploadFile
 from fastapi.responses import FileResponse
 
 from wardiya.api.dependencies import AnyUser, Context, Dispatcher, Paging, Session
@@ -12,11 +12,13 @@ from wardiya.auth.login import clear_login_failures
 from wardiya.core.errors import NotFoundError
 from wardiya.core.pagination import Page
 from wardiya.core.schemas import Text
+from wardiya.shifts.models import Shift
 from wardiya.users import photos, service
-from wardiya.users.models import Role
+from wardiya.users.models import Role, User
 from wardiya.users.schemas import DriverResponse, PasswordReset, UserCreate, UserUpdate
 from wardiya.workflows import driver_accounts
 from wardiya.workflows.driver_accounts import build_driver_response, build_driver_responses
+from wardiya.workflows.planner_availability import AvailabilityFilter
 
 router = APIRouter(tags=["drivers"])
 
@@ -32,11 +34,15 @@ async def list_drivers(
     session: Session,
     _: Dispatcher,
     page: Paging,
+    availability: Annotated[AvailabilityFilter, Depends()],
     search: Annotated[Text, Query(max_length=120)] = "",
     active: bool | None = None,
     role: Role = Role.DRIVER,
 ) -> Page[DriverResponse]:
-    users, next_cursor = await service.search_users(session, role, search, active, page)
+    is_free = availability.build_condition(User.id, Shift.driver_id)
+    users, next_cursor = await service.search_users(
+        session, search, active, page, User.role == role, is_free
+    )
     return Page(items=await build_driver_responses(session, users), next_cursor=next_cursor)
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.constraints import flush_or_raise
@@ -48,20 +48,26 @@ async def update_user_details(session: AsyncSession, user: User, body: UserUpdat
     await _flush_user(session, user)
 
 
+def match_user(word: str) -> ColumnElement[bool]:
+    return or_(
+        User.name.icontains(word, autoescape=True),
+        User.staff_id.contains(normalize_identifier(word), autoescape=True),
+    )
+
+
 async def search_users(
-    session: AsyncSession, role: Role, search: str, active: bool | None, page: PageRequest
+    session: AsyncSession,
+    search: str,
+    active: bool | None,
+    page: PageRequest,
+    *conditions: ColumnElement[bool],
 ) -> tuple[list[User], str | None]:
     """Return a page, ordered by name, of the users that match every word of `search`."""
-    statement = select(User).where(User.role == role, User.erased_at.is_(None))
+    statement = select(User).where(User.erased_at.is_(None), *conditions)
     if active is not None:
         statement = statement.where(User.active == active)
     for word in search.split():
-        statement = statement.where(
-            or_(
-                User.name.icontains(word, autoescape=True),
-                User.staff_id.contains(normalize_identifier(word), autoescape=True),
-            )
-        )
+        statement = statement.where(match_user(word))
     sort_keys = [func.lower(User.name, type_=User.name.type), User.id]
     rows, next_cursor = await fetch_page(session, statement, sort_keys, page)
     return [row.User for row in rows], next_cursor

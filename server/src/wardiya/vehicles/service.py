@@ -1,6 +1,6 @@
 """Creating, finding and editing vehicles."""
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.constraints import flush_or_raise
@@ -36,20 +36,27 @@ async def update_vehicle(session: AsyncSession, vehicle: Vehicle, body: VehicleU
     await _flush_vehicle(session, vehicle)
 
 
+def match_vehicle(word: str) -> ColumnElement[bool]:
+    identifier = normalize_identifier(word)
+    return or_(
+        Vehicle.fleet_no.contains(identifier, autoescape=True),
+        Vehicle.plate.contains(identifier, autoescape=True),
+    )
+
+
 async def search_vehicles(
-    session: AsyncSession, search: str, active: bool | None, page: PageRequest
+    session: AsyncSession,
+    search: str,
+    active: bool | None,
+    page: PageRequest,
+    *conditions: ColumnElement[bool],
 ) -> Page[VehicleResponse]:
     """Return a page of the vehicles whose fleet number or plate has every word of `search`."""
-    statement = select(Vehicle)
+    statement = select(Vehicle).where(*conditions)
     if active is not None:
         statement = statement.where(Vehicle.active == active)
-    for word in normalize_identifier(search).split():
-        statement = statement.where(
-            or_(
-                Vehicle.fleet_no.contains(word, autoescape=True),
-                Vehicle.plate.contains(word, autoescape=True),
-            )
-        )
+    for word in search.split():
+        statement = statement.where(match_vehicle(word))
     # Length comes first, so that fleet number 9 precedes 10.
     sort_keys = [func.char_length(Vehicle.fleet_no), Vehicle.fleet_no]
     rows, next_cursor = await fetch_page(session, statement, sort_keys, page)
