@@ -1,4 +1,5 @@
 export { DelayChip } from './components/delay-chip.component';
+export { TripTimelineItem } from './components/trip-timeline-item.component';
 export { useTripPrediction } from './hooks/prediction.hook';
 export {
   adjustCount,
@@ -18,4 +19,5 @@ export {
   getStopCounts,
   getTripStops,
   summarizeTrips,
+  type StopCounts,
 } from './utils/trip.util';

@@ -53,6 +53,7 @@ class Shift(Entity):
         Index(None, "driver_id", "planned_start"),
         Index(None, "vehicle_id", "planned_start"),
         Index(None, "status", "planned_start"),
+        Index("ix_shifts_flagged", "planned_start", postgresql_where=text("is_flagged")),
     )
 
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -1,9 +1,10 @@
 """Shifts and trips as the app reads them, in a fixed number of statements."""
 
-from collections import defaultdict
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -15,9 +16,7 @@ from wardiya.shifts.schemas import ShiftResponse
 from wardiya.trips.models import PassengerCount, StopEvent, Trip
 from wardiya.trips.queries import IS_COUNT_EFFECTIVE, SHIFT_TRIP_COUNT, TRIP_LOAD
 from wardiya.trips.schemas import (
-    PassengerCountResponse,
     ShiftDetailResponse,
-    StopEventResponse,
     TodayResponse,
     TripResponse,
     TripStateResponse,
@@ -27,32 +26,36 @@ from wardiya.trips.schemas import (
 MAX_UPCOMING_SHIFT_COUNT = 20
 
 
+def _select_trip_children(
+    model: type[StopEvent | PassengerCount],
+    sort_key: SQLColumnExpression[Any],
+    *conditions: ColumnElement[bool],
+) -> ScalarSelect[Any]:
+    table = model.metadata.tables[model.__tablename__]
+    rows = func.json_agg(aggregate_order_by(table.table_valued(), sort_key))
+    statement = select(rows).where(model.trip_id == Trip.id, *conditions)
+    return statement.correlate(Trip).scalar_subquery()
+
+
+# A shift has hundreds of events and counts, and JSON arrays load faster than as many rows.
+_SELECT_TRIPS = select(
+    Trip,
+    TRIP_LOAD,
+    _select_trip_children(StopEvent, StopEvent.seq),
+    _select_trip_children(PassengerCount, PassengerCount.recorded_at, IS_COUNT_EFFECTIVE),
+).order_by(Trip.seq)
+
+
 async def fetch_trips(session: AsyncSession, condition: ColumnElement[bool]) -> list[TripResponse]:
-    trip_rows = await session.execute(select(Trip, TRIP_LOAD).where(condition).order_by(Trip.seq))
-    # Plain rows instead of entities: a shift has up to thousands of events and counts.
-    event_rows = await session.execute(
-        select(StopEvent.__table__).join(Trip).where(condition).order_by(StopEvent.seq)
-    )
-    count_rows = await session.execute(
-        select(PassengerCount.__table__)
-        .join(Trip)
-        .where(condition, IS_COUNT_EFFECTIVE)
-        .order_by(PassengerCount.recorded_at)
-    )
-    events: defaultdict[UUID, list[StopEventResponse]] = defaultdict(list)
-    for row in event_rows.mappings():
-        events[row["trip_id"]].append(StopEventResponse.model_validate(dict(row)))
-    counts: defaultdict[UUID, list[PassengerCountResponse]] = defaultdict(list)
-    for row in count_rows.mappings():
-        counts[row["trip_id"]].append(PassengerCountResponse.model_validate(dict(row)))
+    rows = await session.execute(_SELECT_TRIPS.where(condition))
     return [
         TripResponse(
             **dict(TripStateResponse.model_validate(trip)),
             load=load,
-            stop_events=events[trip.id],
-            counts=counts[trip.id],
+            stop_events=stop_events or [],
+            counts=counts or [],
         )
-        for trip, load in trip_rows
+        for trip, load, stop_events, counts in rows
     ]
 
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from datetime import datetime
 from itertools import zip_longest
 from uuid import UUID
 
@@ -26,13 +27,17 @@ from wardiya.trips.planning import insert_trips
 from wardiya.trips.transitions import change_trip_statuses
 
 
+def check_not_ended(planned_end: datetime) -> None:
+    if planned_end <= get_now():
+        raise InvalidFieldError(
+            "plannedEnd", "shift_in_past", f"planned_end={planned_end} has passed"
+        )
+
+
 async def _insert_shift(
     session: AsyncSession, shift: Shift, planned_trips: Sequence[PlannedTrip]
 ) -> Shift:
-    if shift.planned_end <= get_now():
-        raise InvalidFieldError(
-            "plannedEnd", "shift_in_past", f"planned_end={shift.planned_end} has passed"
-        )
+    check_not_ended(shift.planned_end)
     await lock_available_driver(session, shift.driver_id)
     await lock_available_vehicle(session, shift.vehicle_id)
     await check_no_overlap(

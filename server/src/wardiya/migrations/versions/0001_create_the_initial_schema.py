@@ -335,6 +335,13 @@ def upgrade() -> None:
         ["driver_id", "planned_start"],
         unique=False,
     )
+    op.create_index(
+        "ix_shifts_flagged",
+        "shifts",
+        ["planned_start"],
+        unique=False,
+        postgresql_where=sa.text("is_flagged"),
+    )
     op.create_index(op.f("ix_shifts_planned_start"), "shifts", ["planned_start"], unique=False)
     op.create_index(op.f("ix_shifts_route_id"), "shifts", ["route_id"], unique=False)
     op.create_index(
@@ -1036,6 +1043,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shifts_status_planned_start"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_route_id"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_planned_start"), table_name="shifts")
+    op.drop_index("ix_shifts_flagged", table_name="shifts", postgresql_where=sa.text("is_flagged"))
     op.drop_index(op.f("ix_shifts_driver_id_planned_start"), table_name="shifts")
     op.drop_table("shifts")
     op.drop_index(op.f("ix_settlements_settled_at_id"), table_name="settlements")
