@@ -38,6 +38,15 @@ async def test_trip_is_described_in_the_agencys_terms(fetch_feed, factory, runni
     assert (trip.trip_id, trip.start_date, trip.start_time) == ("T-77", "20270112", "09:00:00")
 
 
+async def test_imported_route_keeps_the_agencys_ids(fetch_feed, factory, running_trip):
+    route = running_trip.route_version.route
+    await factory.update_row(route, gtfs_route_id="1009", gtfs_direction_id=1)
+
+    trip = (await fetch_feed()).entity[0].vehicle.trip
+
+    assert (trip.route_id, trip.direction_id) == ("1009", 1)
+
+
 @pytest.mark.parametrize(
     ("load", "expected_percentage", "expected_status"),
     [

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select, update
+from sqlalchemy import ColumnElement, and_, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.auth.login import clear_login_failures
@@ -13,6 +13,7 @@ from wardiya.deletion.models import DeletionRequest, DeletionStatus
 from wardiya.deletion.redaction import ERASED_NAME, build_mention_pattern, redact_mentions
 from wardiya.deletion.schemas import ErasurePreview
 from wardiya.deletion.service import emit_deletion_updated
+from wardiya.dues.models import AccountEvent, AccountPause, SettlementReversal
 from wardiya.fares.models import Fare, FareVoid
 from wardiya.messages.models import Message
 from wardiya.reports.models import Report
@@ -26,10 +27,21 @@ from wardiya.users.service import load_user
 from wardiya.workflows.driver_accounts import build_driver_response
 from wardiya.workflows.driver_deactivation import deactivate_user
 
-FREE_TEXT_COLUMNS = (Message.body, Report.text, FareVoid.reason, Stop.instruction)
+FREE_TEXT_COLUMNS = (
+    Message.body,
+    Report.text,
+    FareVoid.reason,
+    Stop.instruction,
+    SettlementReversal.reason,
+    AccountEvent.note,
+    AccountPause.note,
+)
 
-_IS_FARE_OF_VOID = (FareVoid.driver_id == Fare.driver_id) & (
-    FareVoid.fare_local_id == Fare.local_id
+_IS_FARE_OF_VOID = and_(
+    FareVoid.driver_id == Fare.driver_id, FareVoid.fare_local_id == Fare.local_id
+)
+_IS_PAUSE_OF_EVENT = and_(
+    AccountEvent.account_key == AccountPause.account_key, AccountEvent.note == AccountPause.note
 )
 
 
@@ -61,11 +73,18 @@ async def preview_erasure(session: AsyncSession, user: User) -> ErasurePreview:
 
 
 async def _erase_own_text(session: AsyncSession, user_id: UUID) -> None:
+    is_own_note = (AccountEvent.user_id == user_id) & AccountEvent.note.is_not(None)
     for statement in (
         update(Message).where(_build_message_condition(user_id)).values(body=""),
         update(Report).where(Report.driver_id == user_id).values(text="", lat=None, lng=None),
         update(Fare).where(_IS_FARE_OF_VOID, FareVoid.user_id == user_id).values(void_reason=""),
         update(FareVoid).where(FareVoid.user_id == user_id).values(reason=""),
+        update(SettlementReversal)
+        .where(SettlementReversal.dispatcher_id == user_id)
+        .values(reason=""),
+        # A pause has no author, so it is found through its event before that loses its note.
+        update(AccountPause).where(_IS_PAUSE_OF_EVENT, is_own_note).values(note=""),
+        update(AccountEvent).where(is_own_note).values(note=""),
     ):
         await session.execute(statement.execution_options(synchronize_session=False))
 

@@ -36,7 +36,8 @@ _SELECT_RUNNING_TRIPS = (
         Trip.planned_start,
         TRIP_LOAD.label("load"),
         Trip.route_id,
-        Route.gtfs_key,
+        Route.gtfs_route_id,
+        Route.gtfs_direction_id,
         Shift.vehicle_id,
         Vehicle.fleet_no,
         Vehicle.plate,
@@ -60,7 +61,8 @@ def _describe_trip(row: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> dict[str,
     start = row.planned_start.astimezone(time_zone)
     return {
         "trip_id": row.external_trip_id or str(row.id),
-        "route_id": str(row.route_id),
+        "route_id": row.gtfs_route_id or str(row.route_id),
+        "direction_id": row.gtfs_direction_id,
         "start_date": f"{start:%Y%m%d}",
         "start_time": f"{start:%H:%M:%S}",
     }
