@@ -23,7 +23,6 @@ class Route(Entity):
         ForeignKey("routes.id", ondelete="SET NULL")
     )
     archived_at: Mapped[datetime | None]
-    gtfs_key: Mapped[str | None]
     gtfs_agency_name: Mapped[str | None]
     gtfs_route_id: Mapped[str | None]
     gtfs_direction_id: Mapped[int | None]

@@ -13,6 +13,7 @@ class StaffTokenResponse(ApiModel):
     expires_at: datetime
     refresh_at: datetime
     """When the app fetches the next token."""
+    refresh_interval_sec: int
 
 
 class StaffTokenVerification(ApiModel):

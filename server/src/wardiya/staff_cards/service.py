@@ -31,6 +31,7 @@ def issue_staff_token(settings: Settings, user_id: UUID) -> StaffTokenResponse:
         token=encode_token(settings, _AUDIENCE, claims, expires_at),
         expires_at=expires_at,
         refresh_at=now + REFRESH_INTERVAL,
+        refresh_interval_sec=REFRESH_INTERVAL.seconds,
     )
 
 

@@ -123,7 +123,6 @@ def upgrade() -> None:
         sa.Column("color", sa.Text(), nullable=False),
         sa.Column("return_route_id", sa.Uuid(), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("gtfs_key", sa.Text(), nullable=True),
         sa.Column("gtfs_agency_name", sa.Text(), nullable=True),
         sa.Column("gtfs_route_id", sa.Text(), nullable=True),
         sa.Column("gtfs_direction_id", sa.Integer(), nullable=True),

@@ -1,0 +1,82 @@
+import logins from '../../dev/logins.json';
+import { test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+import { DISPATCHER_STAFF_ID, DRIVER_STAFF_ID, planShift } from '../support/scenarios';
+
+/** Presses the last button whose name contains the text of `key`: a sheet's, when one is open. */
+async function pressButton(phone: Phone, key: string): Promise<void> {
+  const name = await phone.translateKey(key);
+  await phone.page.getByRole('button', { name }).last().click();
+}
+
+async function openProfile(phone: Phone): Promise<void> {
+  await phone.signIn(DRIVER_STAFF_ID);
+  await phone.openTab(await phone.translateKey('profile:title'));
+  await phone.getButton(await phone.translateKey('profile:explanation.link')).waitFor();
+}
+
+test('profile and staff card', async ({ phone, server }) => {
+  await server.postControl('seed');
+  await openProfile(phone);
+  await phone.saveScreenshot('profile');
+
+  await pressButton(phone, 'profile:history.seeAll');
+  await phone.saveScreenshot('profile-shift-history');
+  await pressButton(phone, 'actions.back');
+
+  await pressButton(phone, 'profile:explanation.link');
+  await phone.saveScreenshot('profile-explanation');
+  await pressButton(phone, 'profile:explanation.seeRatings');
+  await phone.saveScreenshot('profile-ratings');
+  await pressButton(phone, 'actions.back');
+
+  await pressButton(phone, 'profile:showCard');
+  await phone.saveScreenshot('staff-card');
+  await phone.setAirplaneMode(true);
+  await phone.saveScreenshot('staff-card-offline');
+});
+
+test('new profile and settings', async ({ phone, dispatcherApi }) => {
+  await dispatcherApi.post('/drivers', { body: { ...logins.driver, password: logins.password } });
+  await openProfile(phone);
+  await phone.saveScreenshot('profile-empty');
+
+  await phone.setPermission('notifications', 'denied');
+  await pressButton(phone, 'settings:title');
+  await phone.saveScreenshot('settings');
+
+  await pressButton(phone, 'settings:password.title');
+  await pressButton(phone, 'settings:password.submit');
+  await phone.saveScreenshot('settings-password-errors');
+  await pressButton(phone, 'actions.back');
+
+  await pressButton(phone, 'settings:ownDeletion.action');
+  await phone.saveScreenshot('settings-deletion-confirmation');
+  await pressButton(phone, 'settings:ownDeletion.confirm');
+  await phone.saveScreenshot('settings-deletion-received');
+
+  await pressButton(phone, 'settings:signOut.action');
+  await phone.saveScreenshot('settings-sign-out');
+});
+
+test('manage and deletion requests', async ({ phone, server, dispatcherApi }) => {
+  await planShift(dispatcherApi);
+  await (await server.createClient(DRIVER_STAFF_ID)).post('/deletion-requests');
+  await phone.signIn(DISPATCHER_STAFF_ID);
+  await phone.openTab(await phone.translateKey('settings:manage.title'));
+  await phone.saveScreenshot('manage');
+
+  await pressButton(phone, 'settings:deletion.listTitle');
+  await phone.saveScreenshot('deletion-requests');
+
+  await phone.getButton(new RegExp(logins.driver.name)).click();
+  await phone.saveScreenshot('deletion-request');
+
+  await pressButton(phone, 'settings:deletion.complete');
+  await phone.saveScreenshot('deletion-request-confirmation');
+  await pressButton(phone, 'settings:deletion.confirm');
+  await phone.saveScreenshot('deletion-request-done');
+
+  await pressButton(phone, 'settings:deletion.backToList');
+  await phone.saveScreenshot('deletion-requests-empty');
+});
