@@ -12,12 +12,14 @@ interface RoutePickerSheetProps {
   onClose(): void;
   onSelect(route: RouteSummary): void;
   selectedRouteId?: string | null;
+  excludedRouteId?: string;
   title?: string;
 }
 
 export function RoutePickerSheet({
   onSelect,
   selectedRouteId,
+  excludedRouteId,
   title,
   ...sheetProps
 }: RoutePickerSheetProps): ReactElement {
@@ -30,17 +32,19 @@ export function RoutePickerSheet({
       query={query}
       searchText={searchText}
       onSearchTextChange={setSearchText}
-      renderRow={route => (
-        <RouteRow
-          key={route.id}
-          route={route}
-          isSelected={route.id === selectedRouteId}
-          onPress={() => {
-            onSelect(route);
-            sheetProps.onClose();
-          }}
-        />
-      )}
+      renderRow={route =>
+        route.id !== excludedRouteId && (
+          <RouteRow
+            key={route.id}
+            route={route}
+            isSelected={route.id === selectedRouteId}
+            onPress={() => {
+              onSelect(route);
+              sheetProps.onClose();
+            }}
+          />
+        )
+      }
       empty={
         <EmptyState
           icon="git-branch-outline"

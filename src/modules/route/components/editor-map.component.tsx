@@ -1,0 +1,206 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useServices } from '../../../core';
+import type { Coordinate, MapCamera } from '../../../platform';
+import {
+  AppText,
+  Column,
+  createStyles,
+  IconButton,
+  RADIUS,
+  SPACING,
+  useTheme,
+} from '../../../shared';
+import { useEditorCamera } from '../hooks/editor-camera.hook';
+import {
+  addWaypoint,
+  moveWaypoint,
+  removeWaypoint,
+  updateStop,
+  type DraftStop,
+} from '../utils/stop-list.util';
+import { StopNumber } from './stop-number.component';
+
+const DUBAI_CAMERA: MapCamera = {
+  center: { lat: 25.2048, lng: 55.2708 },
+  zoom: 13,
+};
+const COMPACT_HEIGHT = 220;
+const HINT_PADDING = { top: 24, bottom: 0 };
+
+interface EditorMapProps {
+  stops: DraftStop[];
+  line: Coordinate[];
+  color: string;
+  isDashed: boolean;
+  /** A long press adds a waypoint instead of a stop. */
+  isShaping: boolean;
+  invalidStopIndex?: number;
+  onShapingChange(isShaping: boolean): void;
+  onStopsChange(stops: DraftStop[]): void;
+  onAddStop(coordinate: Coordinate): void;
+  onPressStop(index: number): void;
+}
+
+export function EditorMap({
+  stops,
+  line,
+  color,
+  isDashed,
+  isShaping,
+  invalidStopIndex,
+  onShapingChange,
+  onStopsChange,
+  onAddStop,
+  onPressStop,
+}: EditorMapProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation('route');
+  const { scheme } = useTheme();
+  const { haptics, map } = useServices().adapters;
+  const largeHeight = useWindowDimensions().height * 0.52;
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const camera = useEditorCamera(stops, line);
+
+  function handleLongPress(coordinate: Coordinate): void {
+    haptics.trigger('selection');
+    if (isShaping) {
+      onStopsChange(addWaypoint(stops, coordinate));
+    } else {
+      onAddStop(coordinate);
+    }
+  }
+
+  const waypointMarkers = stops.flatMap((stop, stopIndex) =>
+    stop.waypoints.map((coordinate, waypointIndex) => (
+      <map.Marker
+        key={`${stop.key}/${waypointIndex}`}
+        coordinate={coordinate}
+        appearanceKey={color}
+        accessibilityLabel={t('map.removeWaypoint')}
+        onPress={() =>
+          onStopsChange(removeWaypoint(stops, { stopIndex, waypointIndex }))
+        }
+        onDragEnd={point =>
+          onStopsChange(
+            moveWaypoint(stops, { stopIndex, waypointIndex }, point),
+          )
+        }
+      >
+        <View style={[styles.waypoint, { borderColor: color }]} />
+      </map.Marker>
+    )),
+  );
+
+  return (
+    <View
+      onLayout={event => camera.setMapHeight(event.nativeEvent.layout.height)}
+      style={[
+        styles.frame,
+        { height: isEnlarged || isShaping ? largeHeight : COMPACT_HEIGHT },
+      ]}
+    >
+      <map.View
+        ref={camera.mapRef}
+        initialCamera={DUBAI_CAMERA}
+        colorScheme={scheme}
+        accessibilityLabel={t('map.label')}
+        padding={HINT_PADDING}
+        style={StyleSheet.absoluteFill}
+        onReady={camera.markReady}
+        onViewportChange={camera.storeViewport}
+        onLongPress={handleLongPress}
+      >
+        {line.length >= 2 && (
+          <map.Polyline
+            coordinates={line}
+            color={color}
+            width={5}
+            isDashed={isDashed}
+          />
+        )}
+        {isShaping && waypointMarkers}
+        {stops.map((stop, index) => (
+          <map.Marker
+            key={stop.key}
+            coordinate={stop}
+            zIndex={stops.length - index}
+            appearanceKey={`${index}/${index === invalidStopIndex}/${scheme}`}
+            accessibilityLabel={t('map.stopMarker', { number: index + 1 })}
+            onPress={() => onPressStop(index)}
+            onDragEnd={point => onStopsChange(updateStop(stops, index, point))}
+          >
+            <StopNumber
+              isMarker
+              number={index + 1}
+              hasError={index === invalidStopIndex}
+            />
+          </map.Marker>
+        ))}
+      </map.View>
+      <View style={styles.hint}>
+        <AppText variant="chip">
+          {t(isShaping ? 'map.lineHint' : 'map.stopsHint')}
+        </AppText>
+      </View>
+      <Column gap={SPACING.sm} style={styles.tools}>
+        {!isShaping && (
+          <IconButton
+            variant="floating"
+            icon={isEnlarged ? 'contract-outline' : 'expand-outline'}
+            label={t(isEnlarged ? 'map.shrink' : 'map.enlarge')}
+            onPress={() => setIsEnlarged(!isEnlarged)}
+          />
+        )}
+        {stops.length >= 2 && (isEnlarged || isShaping) && (
+          <>
+            <IconButton
+              variant="floating"
+              icon={isShaping ? 'checkmark' : 'analytics-outline'}
+              label={t(isShaping ? 'map.finishShaping' : 'map.shapeLine')}
+              onPress={() => onShapingChange(!isShaping)}
+            />
+            <IconButton
+              variant="floating"
+              icon="scan-outline"
+              label={t('map.fit')}
+              onPress={camera.fitRoute}
+            />
+          </>
+        )}
+      </Column>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  frame: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: colors.border,
+    backgroundColor: colors.fill,
+  },
+  hint: {
+    position: 'absolute',
+    top: SPACING.sm,
+    start: SPACING.sm,
+    maxWidth: '76%',
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: 5,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+  tools: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
+  waypoint: {
+    width: 22,
+    height: 22,
+    borderWidth: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.white,
+  },
+}));
