@@ -52,7 +52,12 @@ async def receive_feed(request: Request) -> AsyncIterator[UploadFile]:
     "/gtfs-imports",
     status_code=202,
     dependencies=[Depends(release_connection)],
-    openapi_extra={"requestBody": {"content": {"multipart/form-data": {"schema": _FORM_SCHEMA}}}},
+    openapi_extra={
+        "requestBody": {
+            "required": True,
+            "content": {"multipart/form-data": {"schema": _FORM_SCHEMA}},
+        }
+    },
 )
 async def create_gtfs_import(
     context: Context,

@@ -26,9 +26,6 @@ export function buildRouteQuery({ api }: AppServices, routeId: string) {
     queryKey: [...ROUTES_KEY, 'detail', routeId],
     queryFn: () =>
       api.get('/routes/{route_id}', { path: { route_id: routeId } }),
-    // The editor copies the route once, so it must not start from a cached one.
-    gcTime: 0,
-    refetchInterval: false,
   });
 }
 

@@ -179,12 +179,21 @@ function RouteForm({ route }: { route?: Route }): ReactElement {
 
 function ExistingRouteForm({ routeId }: { routeId: string }): ReactElement {
   const { t } = useTranslation('route');
-  const query = useQuery(buildRouteQuery(useServices(), routeId));
-  return query.data ? (
-    <RouteForm route={query.data} />
+  const query = useQuery({
+    ...buildRouteQuery(useServices(), routeId),
+    refetchOnMount: 'always',
+    refetchInterval: false,
+  });
+  // The form copies the route once, so it must not start from a cached one.
+  const route = query.isFetchedAfterMount ? query.data : undefined;
+  return route ? (
+    <RouteForm route={route} />
   ) : (
     <Screen title={t('editor.editTitle')}>
-      <QueryView query={query} skeletonCardHeight={300}>
+      <QueryView
+        query={{ data: route, error: query.error, refetch: query.refetch }}
+        skeletonCardHeight={300}
+      >
         {() => null}
       </QueryView>
     </Screen>
