@@ -1,6 +1,7 @@
 export { DelayChip } from './components/delay-chip.component';
 export { TripTimelineItem } from './components/trip-timeline-item.component';
 export { useTripPrediction } from './hooks/prediction.hook';
+export { buildEstimatesQuery } from './repositories/trip.repository';
 export {
   adjustCount,
   endTrip,

@@ -61,7 +61,15 @@ class StopEvent(Entity):
 
 class PassengerCount(Entity):
     __tablename__ = "passenger_counts"
-    __table_args__ = (CheckConstraint("boarded >= 0 AND alighted >= 0", name="not_negative"),)
+    __table_args__ = (
+        CheckConstraint("boarded >= 0 AND alighted >= 0", name="not_negative"),
+        Index(
+            "ix_passenger_counts_replacements",
+            "trip_id",
+            "replaces_local_id",
+            postgresql_where=text("replaces_local_id IS NOT NULL"),
+        ),
+    )
 
     trip_id: Mapped[UUID] = mapped_column(ForeignKey("trips.id"), index=True)
     stop_id: Mapped[UUID] = mapped_column(ForeignKey("stops.id"))

@@ -678,6 +678,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_passenger_counts")),
     )
     op.create_index(
+        "ix_passenger_counts_replacements",
+        "passenger_counts",
+        ["trip_id", "replaces_local_id"],
+        unique=False,
+        postgresql_where=sa.text("replaces_local_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_passenger_counts_trip_id"), "passenger_counts", ["trip_id"], unique=False
     )
     op.create_table(
@@ -970,6 +977,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ratings_driver_id_created_at"), table_name="ratings")
     op.drop_table("ratings")
     op.drop_index(op.f("ix_passenger_counts_trip_id"), table_name="passenger_counts")
+    op.drop_index(
+        "ix_passenger_counts_replacements",
+        table_name="passenger_counts",
+        postgresql_where=sa.text("replaces_local_id IS NOT NULL"),
+    )
     op.drop_table("passenger_counts")
     op.drop_index(op.f("ix_fares_trip_id"), table_name="fares")
     op.drop_index(
