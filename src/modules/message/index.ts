@@ -1,3 +1,9 @@
-export { messageModule } from './message.module';
+export { BroadcastList } from './components/broadcast-list.component';
+export { Composer } from './components/composer.component';
 export { InstructionCard } from './components/instruction-card.component';
+export { MessageText } from './components/message-text.component';
+export { ThreadList } from './components/thread-list.component';
+export { useDraft } from './hooks/draft.hook';
 export { useUnreadMessages } from './hooks/unread-messages.hook';
+export { messageModule } from './message.module';
+export { formatTimeOrDay } from './utils/thread.util';

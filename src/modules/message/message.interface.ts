@@ -13,6 +13,6 @@ export type ThreadMessage = Pick<
   Message,
   'id' | 'audience' | 'kind' | 'body' | 'sentAt' | 'readAt' | 'ackAt'
 > &
-  Partial<Pick<Message, 'sender' | 'toRoute' | 'reportId'>> & {
+  Partial<Pick<Message, 'seq' | 'sender' | 'toRoute' | 'reportId'>> & {
     isWaiting?: boolean;
   };

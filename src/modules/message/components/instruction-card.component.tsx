@@ -21,6 +21,7 @@ import { useMessageLabel } from '../hooks/message-label.hook';
 import { useUnreadMessages } from '../hooks/unread-messages.hook';
 import type { Message } from '../message.interface';
 import { acknowledgeInstruction } from '../services/message-actions.service';
+import { formatTimeOrDay } from '../utils/thread.util';
 import { MessageText } from './message-text.component';
 
 // The second half of a double tap must not acknowledge the next instruction unseen.
@@ -60,7 +61,6 @@ function PendingInstruction({
   const label = useMessageLabel(instruction);
   const { id, body, sentAt } = instruction;
   const settledId = useDebouncedValue(id, NEXT_INSTRUCTION_DELAY_MS);
-  const isFromToday = format.toAgencyTime().isSame(sentAt, 'day');
   return (
     <Column aria-live="polite" gap={SPACING.sm} style={[styles.card, style]}>
       <Row gap={6}>
@@ -76,7 +76,7 @@ function PendingInstruction({
         <AppText variant="metadata" color="secondary">
           {format.joinParts(
             totalCount > 1 && t('instruction.position', { total: totalCount }),
-            isFromToday ? format.formatTime(sentAt) : format.formatDay(sentAt),
+            formatTimeOrDay(format, sentAt),
           )}
         </AppText>
       </Row>

@@ -27,16 +27,14 @@ export const ar: ArabicTranslations<typeof en> = {
     unacknowledged: 'لم يتم التأكيد بعد',
     position: '1 من {{total}}',
   },
-  driverEmpty: {
+  empty: {
     title: 'لا رسائل بعد',
-    message: 'اكتب إلى غرفة العمليات في الأسفل. تظهر تعليماتها هنا أيضاً.',
-  },
-  threadEmpty: {
-    title: 'لا رسائل بعد',
-    message: 'اكتب في الأسفل لبدء المحادثة.',
+    driverHint: 'اكتب إلى غرفة العمليات في الأسفل. تظهر تعليماتها هنا أيضاً.',
+    dispatcherHint: 'اكتب في الأسفل لبدء المحادثة.',
   },
   threads: {
     newMessage: 'رسالة جديدة',
+    sendInstruction: 'إرسال تعليمات',
     preview: '{{name}}: {{body}}',
     inactive: 'هذا الحساب معطّل ولا يستقبل الرسائل.',
     emptyTitle: 'لا محادثات بعد',
@@ -90,10 +88,16 @@ export const ar: ArabicTranslations<typeof en> = {
     confirmed: { chat: 'قرأ {{number}}', instruction: 'أكّد {{number}}' },
     readAt: 'قُرئت {{time}}',
     unread: 'لم تُقرأ',
-    noneMissingTitle: 'وصلت إلى الجميع',
-    noneMissingMessage: 'لم يبقَ سائق للمتابعة معه.',
-    noneConfirmedTitle: 'لا أحد بعد',
-    noneConfirmedMessage: 'يظهر السائقون هنا فور استجابتهم.',
+    empty: {
+      missing: {
+        title: 'وصلت إلى الجميع',
+        message: 'لم يبقَ سائق للمتابعة معه.',
+      },
+      confirmed: {
+        title: 'لا أحد بعد',
+        message: 'يظهر السائقون هنا فور استجابتهم.',
+      },
+    },
   },
   alert: {
     title: {

@@ -24,16 +24,14 @@ export const en = {
     unacknowledged: 'Not acknowledged yet',
     position: '1 of {{total}}',
   },
-  driverEmpty: {
+  empty: {
     title: 'No messages yet',
-    message: 'Write to dispatch below. Their instructions appear here too.',
-  },
-  threadEmpty: {
-    title: 'No messages yet',
-    message: 'Write below to start the conversation.',
+    driverHint: 'Write to dispatch below. Their instructions appear here too.',
+    dispatcherHint: 'Write below to start the conversation.',
   },
   threads: {
     newMessage: 'New message',
+    sendInstruction: 'Send an instruction',
     preview: '{{name}}: {{body}}',
     inactive: 'This account is deactivated and cannot receive messages.',
     emptyTitle: 'No conversations yet',
@@ -78,10 +76,16 @@ export const en = {
     },
     readAt: 'Read {{time}}',
     unread: 'Not read',
-    noneMissingTitle: 'Everyone has it',
-    noneMissingMessage: 'No driver is left to follow up.',
-    noneConfirmedTitle: 'No one yet',
-    noneConfirmedMessage: 'Drivers appear here the moment they respond.',
+    empty: {
+      missing: {
+        title: 'Everyone has it',
+        message: 'No driver is left to follow up.',
+      },
+      confirmed: {
+        title: 'No one yet',
+        message: 'Drivers appear here the moment they respond.',
+      },
+    },
   },
   alert: {
     title: {

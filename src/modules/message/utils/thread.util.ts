@@ -1,10 +1,18 @@
 import type { QueueItem, Schemas } from '../../../core';
-import type { Message, ThreadMessage } from '../message.interface';
+import type { Formatters } from '../../../shared';
+import type { Broadcast, Message, ThreadMessage } from '../message.interface';
 
 type AckWrite = QueueItem<'message.ack'>;
 
 export function isFromDriver(message: Pick<Message, 'audience'>): boolean {
   return message.audience === 'dispatch';
+}
+
+/** The time of an instant of today, else its day. */
+export function formatTimeOrDay(format: Formatters, instant: string): string {
+  return format.toAgencyTime().isSame(instant, 'day')
+    ? format.formatTime(instant)
+    : format.formatDay(instant);
 }
 
 function findAck(message: Message, acks: AckWrite[]): AckWrite | undefined {
@@ -75,4 +83,13 @@ export function summarizePending(
       message => message.kind === 'instruction' && !findAck(message, acks),
     ),
   };
+}
+
+/** An instruction is confirmed by its acknowledgement, and chat by being read. */
+export function countConfirmed({
+  message,
+  ackCount,
+  readCount,
+}: Broadcast): number {
+  return message.kind === 'instruction' ? ackCount : readCount;
 }

@@ -1,6 +1,11 @@
 import type { QueueItem } from '../../../core';
 import type { IconName } from '../../../shared';
-import type { OwnReport, Report, ReportCategory } from '../report.interface';
+import type {
+  DisplayedStatus,
+  Report,
+  ReportCategory,
+  ReportItem,
+} from '../report.interface';
 
 export const CATEGORY_ICONS: Record<ReportCategory, IconName> = {
   breakdown: 'construct-outline',
@@ -14,12 +19,12 @@ export const CATEGORY_ICONS: Record<ReportCategory, IconName> = {
 export function mergeOwnReports(
   reports: Report[],
   writes: QueueItem<'report.create'>[],
-): OwnReport[] {
+): ReportItem[] {
   const storedLocalIds = new Set(reports.map(report => report.localId));
   const queuedReports = writes
     .filter(({ body }) => !storedLocalIds.has(body.localId))
     .map(
-      ({ body, status }): OwnReport => ({
+      ({ body, status }): ReportItem => ({
         id: null,
         localId: body.localId,
         category: body.category,
@@ -30,4 +35,8 @@ export function mergeOwnReports(
       }),
     );
   return [...queuedReports.reverse(), ...reports];
+}
+
+export function getDisplayedStatus(report: Report): DisplayedStatus {
+  return report.isUrgent ? 'urgent' : report.status;
 }

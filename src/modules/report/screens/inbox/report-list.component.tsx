@@ -1,0 +1,61 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../../../core';
+import {
+  EmptyState,
+  FilterChips,
+  PagedList,
+  useFormatters,
+} from '../../../../shared';
+import { formatTimeOrDay } from '../../../message';
+import { ReportRow } from '../../components/report-row.component';
+import type { Report } from '../../report.interface';
+import { buildInboxReportsQuery } from '../../repositories/report.repository';
+import { getDisplayedStatus } from '../../utils/report.util';
+
+const STATUSES: Report['status'][] = ['open', 'resolved'];
+
+export function ReportList(): ReactElement {
+  const { t } = useTranslation(['report', 'common']);
+  const format = useFormatters();
+  const [status, setStatus] = useState<Report['status']>('open');
+  const describeReport = ({ vehicle, driver, createdAt }: Report): string =>
+    format.joinParts(
+      vehicle && t('common:busName', { fleetNo: vehicle.fleetNo }),
+      driver.name,
+      formatTimeOrDay(format, createdAt),
+    );
+  return (
+    <PagedList
+      query={useInfiniteQuery(buildInboxReportsQuery(useServices(), status))}
+      getKey={report => report.id}
+      renderRow={report => (
+        <ReportRow
+          report={report}
+          status={getDisplayedStatus(report)}
+          subtitle={describeReport(report)}
+        />
+      )}
+      header={
+        <FilterChips
+          options={STATUSES.map(value => ({
+            value,
+            label: t(`status.${value}`),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      empty={
+        <EmptyState
+          icon="checkmark-done"
+          tone="success"
+          title={t(`inbox.empty.${status}.title`)}
+          message={t(`inbox.empty.${status}.message`)}
+        />
+      }
+    />
+  );
+}
