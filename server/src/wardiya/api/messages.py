@@ -11,12 +11,12 @@ from wardiya.messages import audience, broadcasts, receipts, sending, threads
 from wardiya.messages.schemas import (
     AudienceResponse,
     BroadcastResponse,
+    DriverReceiptResponse,
     MessageAddress,
     MessageCreate,
     MessageResponse,
     PendingMessagesResponse,
     ReceiptResponse,
-    RecipientResponse,
     ThreadReadRequest,
     ThreadResponse,
 )
@@ -68,7 +68,7 @@ async def list_message_receipts(
     message_id: UUID,
     page: Paging,
     is_confirmed: Annotated[bool | None, Query(alias="isConfirmed")] = None,
-) -> Page[RecipientResponse]:
+) -> Page[DriverReceiptResponse]:
     """`isConfirmed` filters by `ackAt` for an instruction and by `readAt` for chat."""
     return await broadcasts.list_receipts(session, message_id, is_confirmed, page)
 

@@ -11,7 +11,7 @@ from wardiya.core.database import load_entity
 from wardiya.core.errors import NotFoundError
 from wardiya.core.pagination import Page, PageRequest, fetch_page
 from wardiya.messages.models import Message, MessageKind, MessageReceipt
-from wardiya.messages.schemas import BroadcastResponse, MessageContent, RecipientResponse
+from wardiya.messages.schemas import BroadcastResponse, DriverReceiptResponse, MessageContent
 from wardiya.messages.threads import CONTENT_OPTIONS
 from wardiya.users.models import User
 from wardiya.users.schemas import UserResponse
@@ -65,7 +65,7 @@ async def fetch_broadcast(session: AsyncSession, message_id: UUID) -> BroadcastR
 
 async def list_receipts(
     session: AsyncSession, message_id: UUID, is_confirmed: bool | None, page: PageRequest
-) -> Page[RecipientResponse]:
+) -> Page[DriverReceiptResponse]:
     message = await load_entity(session, Message, message_id)
     is_instruction = message.kind is MessageKind.INSTRUCTION
     confirmed_at = MessageReceipt.ack_at if is_instruction else MessageReceipt.read_at
@@ -80,5 +80,5 @@ async def list_receipts(
             confirmed_at.is_not(None) if is_confirmed else confirmed_at.is_(None)
         )
     rows, next_cursor = await fetch_page(session, statement, [User.name, User.id], page)
-    items = [RecipientResponse.model_validate(row.MessageReceipt) for row in rows]
+    items = [DriverReceiptResponse.model_validate(row.MessageReceipt) for row in rows]
     return Page(items=items, next_cursor=next_cursor)

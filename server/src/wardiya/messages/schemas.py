@@ -77,7 +77,7 @@ class ReceiptResponse(ApiModel):
     ack_at: datetime | None
 
 
-class RecipientResponse(ReceiptResponse):
+class DriverReceiptResponse(ReceiptResponse):
     driver: UserResponse
 
 

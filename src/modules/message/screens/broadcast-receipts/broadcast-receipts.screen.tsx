@@ -17,10 +17,10 @@ import {
 } from '../../../../shared';
 import { BroadcastSummary } from '../../components/broadcast-summary.component';
 import type { Broadcast } from '../../message.interface';
-import { useBroadcastReceiptsViewModel } from './broadcast-receipts.view-model';
+import { useBroadcastReceiptsViewModel, type ReceiptFilter } from './broadcast-receipts.view-model';
 
 interface ReceiptRowProps {
-  receipt: Schemas['RecipientResponse'];
+  receipt: Schemas['DriverReceiptResponse'];
   isConfirmed: boolean;
   sentAt: string;
 }
@@ -93,7 +93,7 @@ export function BroadcastReceiptsScreen(): ReactElement {
             <ListGroup>
               <BroadcastSummary broadcast={data} />
             </ListGroup>
-            <FilterChips
+            <FilterChips<ReceiptFilter>
               options={[
                 { value: 'missing', label: missingLabel },
                 { value: 'confirmed', label: confirmedLabel },

@@ -9,7 +9,7 @@ import {
 } from '../../repositories/broadcast.repository';
 import { countConfirmed } from '../../utils/thread.util';
 
-type ReceiptFilter = 'missing' | 'confirmed';
+export type ReceiptFilter = 'missing' | 'confirmed';
 
 export function useBroadcastReceiptsViewModel() {
   const services = useServices();

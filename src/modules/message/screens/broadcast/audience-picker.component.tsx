@@ -113,6 +113,7 @@ export function AudiencePicker({
         onSelect={chosenDriver => applyChoice({ driver: chosenDriver })}
       />
       <RoutePickerSheet
+ selectedRouteId={route?.id}
         isOpen={isSheetOpen && target === 'route'}
         onClose={closeSheet}
         onSelect={chosenRoute => applyChoice({ route: chosenRoute })}

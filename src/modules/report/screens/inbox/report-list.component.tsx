@@ -39,7 +39,7 @@ export function ReportList(): ReactElement {
         />
       )}
       header={
-        <FilterChips
+        <FilterChips<Report['status']>
           options={STATUSES.map(value => ({
             value,
             label: t(`status.${value}`),

@@ -55,7 +55,7 @@ export function NewReportScreen(): ReactElement {
           {t('form.question')}
         </AppText>
         {CATEGORY_ROWS.map(categories => (
-          <OptionTiles
+          <OptionTiles<ReportCategory>
             key={categories[0]}
             options={categories.map(value => ({
               value,
