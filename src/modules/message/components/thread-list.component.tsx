@@ -84,10 +84,7 @@ export function ThreadList(): ReactElement {
       <DriverPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        onSelect={driver => {
-          setIsPickerOpen(false);
-          navigation.navigate('DriverThread', { driverId: driver.id });
-        }}
+        onSelect={driver => navigation.navigate('DriverThread', { driverId: driver.id })}
       />
     </>
   );

@@ -43,11 +43,6 @@ export function AudiencePicker({
   const openSheet = (): void => setIsSheetOpen(true);
   const closeSheet = (): void => setIsSheetOpen(false);
 
-  function applyChoice(changes: Partial<BroadcastOptions>): void {
-    closeSheet();
-    onChange(changes);
-  }
-
   function describeCount(key: 'routeCount' | 'allCount'): string | undefined {
     if (count === undefined) {
       return audience.isLoading ? t('broadcast.counting') : undefined;
@@ -110,13 +105,13 @@ export function AudiencePicker({
       <DriverPickerSheet
         isOpen={isSheetOpen && target === 'driver'}
         onClose={closeSheet}
-        onSelect={chosenDriver => applyChoice({ driver: chosenDriver })}
+        onSelect={chosenDriver => onChange({ driver: chosenDriver })}
       />
       <RoutePickerSheet
  selectedRouteId={route?.id}
         isOpen={isSheetOpen && target === 'route'}
         onClose={closeSheet}
-        onSelect={chosenRoute => applyChoice({ route: chosenRoute })}
+        onSelect={chosenRoute => onChange({ route: chosenRoute })}
       />
     </>
   );
