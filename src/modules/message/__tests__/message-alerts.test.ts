@@ -145,8 +145,11 @@ it('emits an acknowledgement with the localId of its queued write', async () => 
   await acknowledgeInstruction(services, 'message-1');
   await services.queue.flushQueue();
 
+  const ackItem = http
+    .getSyncedItems()
+    .find(({ kind }) => kind === 'message.ack');
   expect(getLatestSocket().sentEvents).toContainEqual({
     name: 'message:ack',
-    payload: { ...http.getSyncedItems()[0]?.body, messageId: 'message-1' },
+    payload: { ...ackItem?.body, messageId: 'message-1' },
   });
 });

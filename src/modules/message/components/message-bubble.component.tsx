@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -62,9 +62,7 @@ function AckStatus({ message: { ackAt } }: MessageProps): ReactElement {
   );
 }
 
-export const MessageBubble = memo(function MessageBubble({
-  message,
-}: MessageProps): ReactElement {
+export function MessageBubble({ message }: MessageProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation('message');
   const format = useFormatters();
@@ -132,7 +130,7 @@ export const MessageBubble = memo(function MessageBubble({
       {content}
     </View>
   );
-});
+}
 
 const useStyles = createStyles(({ colors }) => ({
   bubble: {

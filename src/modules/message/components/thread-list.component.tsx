@@ -84,7 +84,9 @@ export function ThreadList(): ReactElement {
       <DriverPickerSheet
         isOpen={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
-        onSelect={driver => navigation.navigate('DriverThread', { driverId: driver.id })}
+        onSelect={driver =>
+          navigation.navigate('DriverThread', { driverId: driver.id })
+        }
       />
     </>
   );

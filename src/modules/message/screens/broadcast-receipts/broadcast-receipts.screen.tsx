@@ -17,7 +17,10 @@ import {
 } from '../../../../shared';
 import { BroadcastSummary } from '../../components/broadcast-summary.component';
 import type { Broadcast } from '../../message.interface';
-import { useBroadcastReceiptsViewModel, type ReceiptFilter } from './broadcast-receipts.view-model';
+import {
+  useBroadcastReceiptsViewModel,
+  type ReceiptFilter,
+} from './broadcast-receipts.view-model';
 
 interface ReceiptRowProps {
   receipt: Schemas['DriverReceiptResponse'];

@@ -108,7 +108,7 @@ export function AudiencePicker({
         onSelect={chosenDriver => onChange({ driver: chosenDriver })}
       />
       <RoutePickerSheet
- selectedRouteId={route?.id}
+        selectedRouteId={route?.id}
         isOpen={isSheetOpen && target === 'route'}
         onClose={closeSheet}
         onSelect={chosenRoute => onChange({ route: chosenRoute })}
