@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../dev/testing/factories';
 import { throwTimeout } from '../../../../dev/testing/http-stub';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 import {
   buildActiveShift,
@@ -16,11 +17,6 @@ import {
 } from './message.factory';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 describe("a driver's thread", () => {
   async function openMessages(...messages: Message[]) {

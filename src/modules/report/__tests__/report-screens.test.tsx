@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../dev/testing/factories';
 import { getLatestSocket } from '../../../../dev/testing/fake-socket';
 import { createTestAdapters } from '../../../../dev/testing/launch-app';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 import {
   buildActiveShift,
@@ -32,11 +33,6 @@ const REPORT: Report = {
   resolvedAt: null,
   resolvedBy: null,
 };
-
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 describe('a new report', () => {
   async function openForm(adapters = createTestAdapters()) {
