@@ -39,6 +39,7 @@ export * from './format/money.util';
 export * from './format/typed-text.util';
 export * from './hooks/await-write.hook';
 export * from './hooks/debounced-value.hook';
+export * from './hooks/open-count.hook';
 export * from './hooks/permission.hook';
 export type * from './navigation/app-module.interface';
 export * from './navigation/discard-guard.hook';

@@ -1,4 +1,6 @@
 import type { AppModule } from '../../shared';
+import { FaresScreen } from './screens/fares/fares.screen';
+import { startFareCache } from './services/fare-cache.service';
 import { ar } from './translations/ar';
 import { en } from './translations/en';
 
@@ -16,4 +18,6 @@ declare global {
 export const fareModule: AppModule = {
   name: 'fare',
   translations: { en, ar },
+  screens: [{ name: 'Fares', role: 'driver', component: FaresScreen }],
+  tasks: { driver: [startFareCache] },
 };
