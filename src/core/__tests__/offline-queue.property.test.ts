@@ -5,7 +5,12 @@ import { launchApp, stopLaunchedApps } from '../../../dev/testing/launch-app';
 import { selectUnsentItems } from '..';
 
 const stepArbitrary = fc.constantFrom('fare', 'tap', 'tap', 'flush', 'restart');
-const faultArbitrary = fc.constantFrom('none', 'timeout', 'lostResponse', 'partial');
+const faultArbitrary = fc.constantFrom(
+  'none',
+  'timeout',
+  'lostResponse',
+  'partial',
+);
 
 it('stores every write once and in order through timeouts, lost responses and restarts', async () => {
   const property = fc.asyncProperty(
@@ -19,9 +24,14 @@ it('stores every write once and in order through timeouts, lost responses and re
         const fault = faults.shift() ?? 'none';
         const storedCount = { timeout: 0, partial: 1 }[fault] ?? items.length;
         for (const item of items.slice(0, storedCount)) {
-          storedItems.set(item.body.localId, storedItems.get(item.body.localId) ?? item);
+          storedItems.set(
+            item.body.localId,
+            storedItems.get(item.body.localId) ?? item,
+          );
         }
-        return fault === 'none' ? { results: items.map(() => ({ status: 200 })) } : throwTimeout();
+        return fault === 'none'
+          ? { results: items.map(() => ({ status: 200 })) }
+          : throwTimeout();
       };
       let app = await launchApp({ handlers: { 'POST /sync': handleSync } });
       const expectedAmounts = [];
@@ -38,7 +48,11 @@ it('stores every write once and in order through timeouts, lost responses and re
         } else if (step === 'tap') {
           await queue.mergeWrite<'trip.count'>('stop-1', unsentItem => ({
             kind: 'trip.count',
-            body: { stopId: 'stop-1', boarded: (unsentItem?.body.boarded ?? 0) + 1, alighted: 0 },
+            body: {
+              stopId: 'stop-1',
+              boarded: (unsentItem?.body.boarded ?? 0) + 1,
+              alighted: 0,
+            },
           }));
         } else if (step === 'flush') {
           await queue.flushQueue();
@@ -53,7 +67,9 @@ it('stores every write once and in order through timeouts, lost responses and re
 
       const bodies = [...storedItems.values()].map(item => item.body);
       expect(selectUnsentItems(app.services.store.getState())).toEqual([]);
-      expect(bodies.flatMap(body => body.amount ?? [])).toEqual(expectedAmounts);
+      expect(bodies.flatMap(body => body.amount ?? [])).toEqual(
+        expectedAmounts,
+      );
       expect(bodies.reduce((sum, body) => sum + (body.boarded ?? 0), 0)).toBe(
         steps.filter(step => step === 'tap').length,
       );

@@ -28,7 +28,11 @@ function mergeCount({ services }: LaunchedApp) {
   return services.queue.mergeWrite<'trip.count'>('stop-1', unsentItem => ({
     kind: 'trip.count',
     targetId: 'trip-1',
-    body: { stopId: 'stop-1', boarded: (unsentItem?.body.boarded ?? 0) + 1, alighted: 0 },
+    body: {
+      stopId: 'stop-1',
+      boarded: (unsentItem?.body.boarded ?? 0) + 1,
+      alighted: 0,
+    },
   }));
 }
 
@@ -145,22 +149,30 @@ it('rejects and queues nothing when the disk write fails', async () => {
 
 it.each([
   ['fails', () => Promise.reject(new Error('read failed'))],
-  ['takes 6 s', read => new Promise(resolve => setTimeout(() => resolve(read()), 6_000))],
-])('keeps the session and its items when a read %s at launch', async (_, readBadly) => {
-  jest.useFakeTimers({ advanceTimers: true });
-  const app = await launchOfflineApp();
-  await enqueueFare(app);
-  const { storage } = app.adapters;
-  for (const name of ['getItem', 'getMany']) {
-    const read = storage[name];
-    jest.spyOn(storage, name).mockImplementationOnce(keys => readBadly(() => read(keys)));
-  }
+  [
+    'takes 6 s',
+    read => new Promise(resolve => setTimeout(() => resolve(read()), 6_000)),
+  ],
+])(
+  'keeps the session and its items when a read %s at launch',
+  async (_, readBadly) => {
+    jest.useFakeTimers({ advanceTimers: true });
+    const app = await launchOfflineApp();
+    await enqueueFare(app);
+    const { storage } = app.adapters;
+    for (const name of ['getItem', 'getMany']) {
+      const read = storage[name];
+      jest
+        .spyOn(storage, name)
+        .mockImplementationOnce(keys => readBadly(() => read(keys)));
+    }
 
-  const restart = restartApp(app);
-  await jest.advanceTimersByTimeAsync(20_000);
+    const restart = restartApp(app);
+    await jest.advanceTimersByTimeAsync(20_000);
 
-  expect(getUnsentItems(await restart)).toHaveLength(1);
-});
+    expect(getUnsentItems(await restart)).toHaveLength(1);
+  },
+);
 
 it('loses none of 10,000 items in a restart', async () => {
   const app = await launchOfflineApp();
@@ -175,14 +187,18 @@ it('loses none of 10,000 items in a restart', async () => {
 
   await reconnectApp(await restartApp(app));
 
-  expect(new Set(app.http.getSyncedItems().map(({ body }) => body.localId)).size).toBe(10_000);
+  expect(
+    new Set(app.http.getSyncedItems().map(({ body }) => body.localId)).size,
+  ).toBe(10_000);
 });
 
 describe("with another driver's items on the phone", () => {
   async function switchDriver() {
     const app = await launchOfflineApp();
     await enqueueFare(app, 'first-driver-fare');
-    app.services.store.dispatch(sessionActions.endSession({ hasExpired: false }));
+    app.services.store.dispatch(
+      sessionActions.endSession({ hasExpired: false }),
+    );
     await signInUser(app.services, buildUser({ id: 'driver-2' }));
     await enqueueFare(app, 'second-driver-fare');
     await reconnectApp(app);
@@ -192,7 +208,9 @@ describe("with another driver's items on the phone", () => {
   it("sends only the signed-in driver's items", async () => {
     const { http } = await switchDriver();
 
-    expect(http.getSyncedItems()).toMatchObject([{ body: { localId: 'second-driver-fare' } }]);
+    expect(http.getSyncedItems()).toMatchObject([
+      { body: { localId: 'second-driver-fare' } },
+    ]);
   });
 
   it('sends the others when their driver signs in again', async () => {
@@ -223,13 +241,20 @@ it('never edits an item that a request has carried', async () => {
 
   await mergeCount(app);
 
-  expect(getUnsentItems(app).map(item => item.body)).toEqual([sentItem.body, expect.anything()]);
+  expect(getUnsentItems(app).map(item => item.body)).toEqual([
+    sentItem.body,
+    expect.anything(),
+  ]);
 });
 
 it('counts only what the driver entered for the banner', async () => {
   const app = await launchOfflineApp();
 
-  await app.services.queue.enqueueWrite({ kind: 'trip.start', targetId: 'trip-1', body: {} });
+  await app.services.queue.enqueueWrite({
+    kind: 'trip.start',
+    targetId: 'trip-1',
+    body: {},
+  });
   await enqueueFare(app);
 
   expect(selectEnteredWaitingCount(app.services.store.getState())).toBe(1);
@@ -262,6 +287,7 @@ it("stamps an item with the server's time when the phone is 3 hours off", async 
 
   const item = await enqueueFare(app);
 
-  const offsetHours = (Date.parse(item.body.recordedAt) - Date.now()) / 3_600_000;
+  const offsetHours =
+    (Date.parse(item.body.recordedAt) - Date.now()) / 3_600_000;
   expect(offsetHours).toBeCloseTo(3);
 });

@@ -1,15 +1,22 @@
 import { buildUser } from '../../../dev/testing/factories';
 import { getLatestSocket } from '../../../dev/testing/fake-socket';
-import { buildErrorResponse, throwTimeout } from '../../../dev/testing/http-stub';
+import {
+  buildErrorResponse,
+  throwTimeout,
+} from '../../../dev/testing/http-stub';
 import { launchApp } from '../../../dev/testing/launch-app';
 import { observeQuery } from '..';
 
 const NEW_TOKENS = { accessToken: 'new-access', refreshToken: 'new-refresh' };
 
 async function launchWithExpiredToken(refreshHandler) {
-  const app = await launchApp({ handlers: { 'POST /auth/refresh': refreshHandler } });
+  const app = await launchApp({
+    handlers: { 'POST /auth/refresh': refreshHandler },
+  });
   app.http.handlers['GET /me'] = ({ authorization }) =>
-    authorization === 'Bearer new-access' ? buildUser() : buildErrorResponse(401, 'token_expired');
+    authorization === 'Bearer new-access'
+      ? buildUser()
+      : buildErrorResponse(401, 'token_expired');
   return app;
 }
 
@@ -19,7 +26,11 @@ function getUser({ services }) {
 
 function countFetches({ queryClient }, meta) {
   const queryFn = jest.fn(async () => null);
-  const stopObserving = observeQuery(queryClient, { queryKey: ['under-test'], queryFn, meta });
+  const stopObserving = observeQuery(queryClient, {
+    queryKey: ['under-test'],
+    queryFn,
+    meta,
+  });
   stopCallbacks.push(stopObserving);
   return queryFn;
 }
@@ -41,7 +52,9 @@ it('refreshes once when several calls get 401 together', async () => {
 });
 
 it('signs out when the refresh gets 401', async () => {
-  const app = await launchWithExpiredToken(buildErrorResponse(401, 'invalid_token'));
+  const app = await launchWithExpiredToken(
+    buildErrorResponse(401, 'invalid_token'),
+  );
 
   await app.services.api.get('/me').catch(() => undefined);
 
@@ -51,7 +64,9 @@ it('signs out when the refresh gets 401', async () => {
 it('stays signed in when the refresh times out', async () => {
   const app = await launchWithExpiredToken(throwTimeout);
 
-  await expect(app.services.api.get('/me')).rejects.toMatchObject({ code: 'timeout' });
+  await expect(app.services.api.get('/me')).rejects.toMatchObject({
+    code: 'timeout',
+  });
 
   expect(getUser(app)).not.toBeNull();
 });
@@ -60,7 +75,9 @@ it('stays signed in when the keychain cannot be read', async () => {
   const { adapters, services } = await launchApp();
   await services.persistor.flush();
   services.stopServices();
-  jest.spyOn(adapters.secureStorage, 'read').mockRejectedValue(new Error('locked'));
+  jest
+    .spyOn(adapters.secureStorage, 'read')
+    .mockRejectedValue(new Error('locked'));
   const app = await launchApp({ user: null, adapters });
 
   await expect(app.services.api.get('/me')).rejects.toThrow('locked');
@@ -76,7 +93,10 @@ it('reconnects with a new token after the socket is refused', async () => {
   socket.refuseConnection();
   await jest.advanceTimersByTimeAsync(1_100);
 
-  expect([socket.active, await socket.readHandshakeToken()]).toEqual([true, 'new-access']);
+  expect([socket.active, await socket.readHandshakeToken()]).toEqual([
+    true,
+    'new-access',
+  ]);
 });
 
 it('refetches when the socket connects', async () => {
@@ -89,7 +109,9 @@ it('refetches when the socket connects', async () => {
 });
 
 it('refetches twice for a burst of events', async () => {
-  const queryFn = countFetches((await launchApp()).services, { events: ['shift:updated'] });
+  const queryFn = countFetches((await launchApp()).services, {
+    events: ['shift:updated'],
+  });
   await jest.advanceTimersByTimeAsync(10);
   queryFn.mockClear();
 

@@ -23,18 +23,32 @@ it('uses Western digits in Arabic', async () => {
 it('has six Arabic plural forms', async () => {
   const { i18n } = await launchFormatters('ar');
 
-  const texts = [0, 1, 2, 3, 11, 100].map(count => i18n.t('units.days', { count }));
+  const texts = [0, 1, 2, 3, 11, 100].map(count =>
+    i18n.t('units.days', { count }),
+  );
 
-  expect(texts).toEqual(['0 يوم', 'يوم', 'يومان', '3 أيام', '11 يومًا', '100 يوم']);
+  expect(texts).toEqual([
+    '0 يوم',
+    'يوم',
+    'يومان',
+    '3 أيام',
+    '11 يومًا',
+    '100 يوم',
+  ]);
 });
 
 it.each([
   [994, '990 m'],
   [996, '1.0 km'],
 ])('formats %i m as %s', async (distanceM, expectedText) => {
-  expect((await launchFormatters()).formatDistance(distanceM)).toBe(expectedText);
+  expect((await launchFormatters()).formatDistance(distanceM)).toBe(
+    expectedText,
+  );
 });
 
-it.each(['ac-102', 'AC 102', 'AC-١٠٢'])('builds one account key from %s', accountRef => {
-  expect(buildAccountKey(accountRef)).toBe('AC102');
-});
+it.each(['ac-102', 'AC 102', 'AC-١٠٢'])(
+  'builds one account key from %s',
+  accountRef => {
+    expect(buildAccountKey(accountRef)).toBe('AC102');
+  },
+);

@@ -69,12 +69,15 @@ export function ItemList<Item>({
 
 interface PagedListProps<Item> extends ListProps<Item> {
   query: PagedQuery<Item>;
+  /** Defaults to refetching `query`. */
+  onRefresh?(): Promise<unknown>;
 }
 
 /** An `ItemList` of an infinite query, with its loading, error and paging states. */
 export function PagedList<Item>({
   query,
   empty,
+  onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -100,7 +103,7 @@ export function PagedList<Item>({
       items={items}
       empty={data ? empty : placeholder}
       footer={hasNextPage ? pagingFooter : null}
-      onRefresh={refetch}
+      onRefresh={onRefresh}
       onEndReached={() =>
         hasNextPage && !query.isFetchingNextPage && fetchNextPage()
       }

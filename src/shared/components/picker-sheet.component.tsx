@@ -14,6 +14,8 @@ interface PickerSheetProps<Item>
   query: PagedQuery<Item>;
   searchText: string;
   onSearchTextChange(text: string): void;
+  /** Shown under the search field. */
+  filters?: ReactNode;
   /** A keyed `ListRow`. */
   renderRow(item: Item): ReactNode;
   /** Shown when there is nothing to pick and no search. */
@@ -25,6 +27,7 @@ export function PickerSheet<Item>({
   query,
   searchText,
   onSearchTextChange,
+  filters,
   renderRow,
   empty,
   ...sheetProps
@@ -49,6 +52,7 @@ export function PickerSheet<Item>({
   return (
     <Sheet isTall {...sheetProps}>
       <SearchField onSearch={onSearchTextChange} />
+      {filters}
       {renderItems()}
       {query.hasNextPage && (
         <Button

@@ -32,6 +32,13 @@ class ClientEvent(ApiModel):
     event_name: ClassVar[str]
 
 
+class _TextPacket(socketio.packet.Packet):  # type: ignore[misc]
+    """No event has binary data, and searching each payload for it is slow."""
+
+    uses_binary_events = False
+    allow_binary_packets = False
+
+
 class _LocalManager(socketio.AsyncManager):  # type: ignore[misc]
     async def close_room(self, room: str, namespace: str) -> None:
         """Disconnect the room's sockets. The Redis manager calls this on every worker."""
@@ -48,6 +55,7 @@ class Realtime:
         self.server = socketio.AsyncServer(
             async_mode="asgi",
             client_manager=_RedisManager(redis_url) if redis_url else _LocalManager(),
+            serializer=_TextPacket,
             transports=["websocket"],
             # The handshake carries a token and no cookie, so the Origin header grants nothing.
             cors_allowed_origins=[],

@@ -41,12 +41,18 @@ export function FareSummaryCard({
       </Column>
       {totalFils > 0 && (
         <Row aria-hidden gap={SPACING.xs}>
-          {FARE_METHODS.filter(method => filsByMethod[method] > 0).map(method => (
-            <View
-              key={method}
-              style={[styles.mark, getFill(method), { flexGrow: filsByMethod[method] }]}
-            />
-          ))}
+          {FARE_METHODS.filter(method => filsByMethod[method] > 0).map(
+            method => (
+              <View
+                key={method}
+                style={[
+                  styles.mark,
+                  getFill(method),
+                  { flexGrow: filsByMethod[method] },
+                ]}
+              />
+            ),
+          )}
         </Row>
       )}
       <Row align="flex-start">

@@ -1,7 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { createWritesSelector, useAppSelector, useServices } from '../../../core';
+import {
+  createWritesSelector,
+  useAppSelector,
+  useServices,
+} from '../../../core';
 import type { QueryState } from '../../../shared';
 import { useShift } from '../../shift';
 import type { FareView } from '../fare.interface';
@@ -18,11 +22,16 @@ export function useShiftFares(shiftId: string): QueryState<FareView[]> {
   const trips = shiftQuery.data?.trips;
   // Offline with nothing cached, the fares that wait on this phone must still show.
   const serverFares = faresQuery.data;
-  const hasOnlyQueuedFares = faresQuery.errorUpdateCount > 0 && writes.length > 0;
+  const hasOnlyQueuedFares =
+    faresQuery.errorUpdateCount > 0 && writes.length > 0;
   const data = useMemo(
     () =>
       trips && (serverFares || hasOnlyQueuedFares)
-        ? applyFareWrites(serverFares ?? [], writes, trips.map(trip => trip.id))
+        ? applyFareWrites(
+            serverFares ?? [],
+            writes,
+            trips.map(trip => trip.id),
+          )
         : undefined,
     [trips, serverFares, hasOnlyQueuedFares, writes],
   );

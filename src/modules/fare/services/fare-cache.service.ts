@@ -21,7 +21,6 @@ export const startFareCache: SessionTask = services => {
   }
 
   const unsubscribe = subscribeToCurrentShift(services, followCurrentShift);
-  followCurrentShift();
   return () => {
     unsubscribe();
     stopObserving?.();

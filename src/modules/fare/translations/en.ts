@@ -7,9 +7,18 @@ export const en = {
   accountRef: 'Account number',
   accountMissing: 'Enter the account number for a post-paid fare.',
   methods: { card: 'Card', cash: 'Cash', postpaid: 'Post-paid' },
-  save: { card: 'Save card fare', cash: 'Save cash fare', postpaid: 'Save post-paid fare' },
+  save: {
+    card: 'Save card fare',
+    cash: 'Save cash fare',
+    postpaid: 'Save post-paid fare',
+  },
   saved: '{{money}} saved',
-  statuses: { paid: 'Paid', pending: 'Pending', settled: 'Settled', voided: 'Voided' },
+  statuses: {
+    paid: 'Paid',
+    pending: 'Pending',
+    settled: 'Settled',
+    voided: 'Voided',
+  },
   filters: { all: 'All', paid: 'Paid', pending: 'Pending' },
   waitingToSend: 'waiting to send',
   tripFareCount_one: '{{count}} fare this trip',
@@ -50,5 +59,7 @@ export const en = {
     confirm: 'Void fare',
     done: 'Fare voided',
   },
-  errors: { fare_settled: 'This fare is already settled, so it cannot be voided.' },
+  errors: {
+    fare_settled: 'This fare is already settled, so it cannot be voided.',
+  },
 } as const;

@@ -8,14 +8,19 @@ function convertServerFare(fare: Schemas['FareResponse']): FareView {
   return { ...fare, amountFils: toFils(fare.amount), isWaiting: false };
 }
 
-function convertQueuedFare({ body, status }: QueueItem<'fare.create'>): FareView {
+function convertQueuedFare({
+  body,
+  status,
+}: QueueItem<'fare.create'>): FareView {
   return {
     localId: body.localId,
     tripId: body.tripId,
     method: body.method,
     amountFils: toFils(body.amount),
     status: body.method === 'postpaid' ? 'pending' : 'paid',
-    accountRef: body.accountRef ? normalizeDigits(body.accountRef).toUpperCase() : null,
+    accountRef: body.accountRef
+      ? normalizeDigits(body.accountRef).toUpperCase()
+      : null,
     createdAt: body.recordedAt,
     voidReason: null,
     isWaiting: status === 'waiting',
@@ -46,7 +51,8 @@ export function applyFareWrites(
     }
   }
   return [...faresByLocalId.values()].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    (first, second) =>
+      Date.parse(second.createdAt) - Date.parse(first.createdAt),
   );
 }
 

@@ -28,7 +28,11 @@ export function AddFareSheet(props: AddFareSheetProps): ReactElement | null {
   return openCount > 0 ? <AddFareForm key={openCount} {...props} /> : null;
 }
 
-function AddFareForm({ isOpen, onClose, tripId }: AddFareSheetProps): ReactElement {
+function AddFareForm({
+  isOpen,
+  onClose,
+  tripId,
+}: AddFareSheetProps): ReactElement {
   const { t } = useTranslation(['fare', 'common']);
   const format = useFormatters();
   const recentAccounts = useRecentAccounts();
@@ -64,7 +68,9 @@ function AddFareForm({ isOpen, onClose, tripId }: AddFareSheetProps): ReactEleme
           <AppText variant="subheading" color="secondary">
             {t('common:units.currency')}
           </AppText>
-          <AppText variant="amount">{format.formatAmount(toFils(preset))}</AppText>
+          <AppText variant="amount">
+            {format.formatAmount(toFils(preset))}
+          </AppText>
         </Row>
       )}
       <OptionTiles

@@ -49,7 +49,11 @@ function useFareSchema() {
       if (isPostpaid && buildAccountKey(accountRef) === '') {
         addIssue('accountRef', t('accountMissing'));
       }
-      return { method, fils, accountRef: isPostpaid ? accountRef.trim() : undefined };
+      return {
+        method,
+        fils,
+        accountRef: isPostpaid ? accountRef.trim() : undefined,
+      };
     });
 }
 
@@ -79,7 +83,8 @@ export function useAddFareViewModel(tripId: string, onClose: () => void) {
 
   const saveFare = form.handleSubmit(async ({ fils, ...fields }) => {
     const money = format.formatMoney(fils);
-    const limitFils = Math.max(...farePresets.map(toFils)) * CONFIRMATION_FACTOR;
+    const limitFils =
+      Math.max(...farePresets.map(toFils)) * CONFIRMATION_FACTOR;
     const isConfirmed =
       fils <= limitFils ||
       (await requestConfirmation({

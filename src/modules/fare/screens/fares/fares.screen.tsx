@@ -41,7 +41,11 @@ export function FaresScreen(): ReactElement {
         <Banner
           icon="wallet"
           text={t('pendingBanner', { count: summary.pendingCount })}
-          onPress={filter === 'pending' ? undefined : () => viewModel.setFilter('pending')}
+          onPress={
+            filter === 'pending'
+              ? undefined
+              : () => viewModel.setFilter('pending')
+          }
         />
       )}
       <FilterChips
@@ -61,12 +65,19 @@ export function FaresScreen(): ReactElement {
       subtitle={
         trip &&
         lastStop &&
-        t('subtitle', { seq: trip.seq, destination: format.formatName(lastStop) })
+        t('subtitle', {
+          seq: trip.seq,
+          destination: format.formatName(lastStop),
+        })
       }
       actions={routeVersion && <RouteBadge route={routeVersion.route} />}
       footer={
         viewModel.canAddFare && (
-          <Button icon="add" label={t('addFare')} onPress={() => viewModel.setIsAdding(true)} />
+          <Button
+            icon="add"
+            label={t('addFare')}
+            onPress={() => viewModel.setIsAdding(true)}
+          />
         )
       }
     >
@@ -80,12 +91,21 @@ export function FaresScreen(): ReactElement {
             renderRow={fare => (
               <FareRow
                 fare={fare}
-                onPress={viewModel.canVoidFare(fare) ? () => viewModel.openVoidSheet(fare) : undefined}
+                onPress={
+                  viewModel.canVoidFare(fare)
+                    ? () => viewModel.openVoidSheet(fare)
+                    : undefined
+                }
               />
             )}
             footer={
               fares.some(viewModel.canVoidFare) ? (
-                <AppText variant="metadata" color="muted" align="center" style={styles.hint}>
+                <AppText
+                  variant="metadata"
+                  color="muted"
+                  align="center"
+                  style={styles.hint}
+                >
                   {t('void.hint')}
                 </AppText>
               ) : null
@@ -94,7 +114,9 @@ export function FaresScreen(): ReactElement {
               <EmptyState
                 icon="receipt-outline"
                 title={t(hasFares ? 'empty.filteredTitle' : 'empty.title')}
-                message={t(hasFares ? 'empty.filteredMessage' : 'empty.message')}
+                message={t(
+                  hasFares ? 'empty.filteredMessage' : 'empty.message',
+                )}
               />
             }
           />
@@ -106,7 +128,11 @@ export function FaresScreen(): ReactElement {
         onClose={() => viewModel.setIsAdding(false)}
       />
       {voiding && (
-        <VoidFareSheet key={voiding.fare.localId} {...voiding} onClose={viewModel.closeVoidSheet} />
+        <VoidFareSheet
+          key={voiding.fare.localId}
+          {...voiding}
+          onClose={viewModel.closeVoidSheet}
+        />
       )}
     </Screen>
   );
