@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AppModule } from '../../shared';
+import { ShiftSummaryScreen } from './screens/shift-summary/shift-summary.screen';
 import { TodayScreen } from './screens/today/today.screen';
 import { ar } from './translations/ar';
 import { en } from './translations/en';
@@ -22,6 +23,7 @@ declare global {
 export const todayModule: AppModule = {
   name: 'today',
   translations: { en, ar },
+  screens: [{ name: 'ShiftSummary', component: ShiftSummaryScreen }],
   tabs: [
     {
       name: 'Today',

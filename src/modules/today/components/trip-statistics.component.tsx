@@ -6,11 +6,11 @@ import { Card, Row, Statistic, useFormatters } from '../../../shared';
 import type { Trip } from '../../shift';
 import { summarizeTrips } from '../../trip';
 
-export const NO_VALUE = '—';
+const NO_VALUE = '—';
 
 interface TripStatisticsProps {
   trips: Trip[];
-  lastStatistic: { label: string; value: string };
+  lastStatistic: { label: string; value: string | undefined };
 }
 
 export function TripStatistics({
@@ -34,7 +34,10 @@ export function TripStatistics({
           label={t('statistics.onTime')}
           value={onTimePercent === null ? NO_VALUE : `${onTimePercent}%`}
         />
-        <Statistic {...lastStatistic} />
+        <Statistic
+          label={lastStatistic.label}
+          value={lastStatistic.value ?? NO_VALUE}
+        />
       </Row>
     </Card>
   );

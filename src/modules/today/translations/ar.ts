@@ -100,7 +100,6 @@ export const ar: ArabicTranslations<typeof en> = {
     fareCount_few: '{{count}} أجور',
     fareCount_many: '{{count}} أجرة',
     fareCount_other: '{{count}} أجرة',
-    methods: { cash: 'نقدًا', card: 'بطاقة', postpaid: 'دفع آجل' },
     unsent_zero: 'لا عناصر بانتظار الإرسال',
     unsent_one: 'عنصر واحد لم يُرسل بعد',
     unsent_two: 'عنصران لم يُرسلا بعد',

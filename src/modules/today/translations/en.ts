@@ -82,7 +82,6 @@ export const en = {
     fares: 'Fares',
     fareCount_one: '{{count}} fare',
     fareCount_other: '{{count}} fares',
-    methods: { cash: 'Cash', card: 'Card', postpaid: 'Post-paid' },
     unsent_one: '{{count}} item not sent yet',
     unsent_other: '{{count}} items not sent yet',
     unsentHint: 'Saved on this phone. Stay signed in until they are sent.',

@@ -5,7 +5,6 @@ import { classifyDelay } from './delay.util';
 export type StopCounts = Record<'boarded' | 'alighted', number>;
 
 export interface TripTotals {
-  completedTripCount: number;
   passengerCount: number;
   /** Null before the first arrival. */
   onTimePercent: number | null;
@@ -60,8 +59,6 @@ export function summarizeTrips(
     delaySec => classifyDelay(delaySec, config) === 'onTime',
   ).length;
   return {
-    completedTripCount: trips.filter(trip => trip.status === 'completed')
-      .length,
     passengerCount: sumCounts(trips.flatMap(trip => trip.counts)).boarded,
     onTimePercent:
       delays.length > 0

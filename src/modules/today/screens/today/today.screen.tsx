@@ -7,7 +7,15 @@ import {
   Screen,
   ScrollContent,
 } from '../../../../shared';
+import { DuesBanner } from '../../../dues';
+import { LocationOffBanner } from '../../../guidance';
+import {
+  NotificationBell,
+  NotificationsOffBanner,
+} from '../../../notification';
+import { ActiveShiftStatistics } from '../../components/active-shift-statistics.component';
 import { ClosedShiftRow } from '../../components/closed-shift-row.component';
+import { ContactRows } from '../../components/contact-rows.component';
 import { ShiftCard } from '../../components/shift-card.component';
 import { UpcomingShifts } from '../../components/upcoming-shifts.component';
 import { useTodayViewModel } from './today.view-model';
@@ -17,10 +25,17 @@ export function TodayScreen(): ReactElement {
   const viewModel = useTodayViewModel();
   const { query, openDetail } = viewModel;
   return (
-    <Screen isLarge title={viewModel.greeting} subtitle={viewModel.date}>
+    <Screen
+      isLarge
+      title={viewModel.greeting}
+      subtitle={viewModel.date}
+      actions={<NotificationBell />}
+    >
       <QueryView query={query} skeletonCardHeight={270}>
         {({ currentShift: shift, closedShift, upcomingShifts }) => (
           <ScrollContent onRefresh={query.refetch}>
+            <NotificationsOffBanner />
+            {shift?.status === 'active' && <LocationOffBanner />}
             {closedShift && shift?.status !== 'active' && (
               <ClosedShiftRow
                 shift={closedShift}
@@ -47,6 +62,15 @@ export function TodayScreen(): ReactElement {
                 }}
               />
             )}
+            <DuesBanner />
+            {shift?.status === 'active' && (
+              <ActiveShiftStatistics shift={shift} />
+            )}
+            <ContactRows
+              hasShift={shift !== null}
+              onOpenMessages={viewModel.openMessages}
+              onReport={viewModel.openNewReport}
+            />
             {upcomingShifts.length > 0 && (
               <UpcomingShifts shifts={upcomingShifts} onPress={openDetail} />
             )}

@@ -29,6 +29,7 @@ interface TodayViewModel {
   openClosedShift(shift: ShiftHeader): void;
   openTrip(shiftId: string, tripId: string): void;
   openMessages(): void;
+  openNewReport(): void;
 }
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
@@ -55,12 +56,12 @@ export function useTodayViewModel(): TodayViewModel {
     navigation.navigate('ShiftSummary', { shiftId });
 
   async function handleStart(shift: Shift): Promise<void> {
+    // Asked first, because an active shift opens the location disclosure. It never blocks a start.
+    if (notificationPermission.status === 'undetermined') {
+      await notificationPermission.requestPermission().catch(() => undefined);
+    }
     if (await awaitWrite(startShift(services, shift.id))) {
       services.adapters.haptics.trigger('success');
-      // From now on dispatch may send instructions, so the reason to ask is plain.
-      if (notificationPermission.status === 'undetermined') {
-        await notificationPermission.requestPermission();
-      }
     }
   }
 
@@ -105,5 +106,6 @@ export function useTodayViewModel(): TodayViewModel {
     openTrip: (shiftId, tripId) =>
       navigation.navigate('Trip', { tripId, shiftId }),
     openMessages: () => openTab(navigation, 'Messages'),
+    openNewReport: () => navigation.navigate('NewReport'),
   };
 }
