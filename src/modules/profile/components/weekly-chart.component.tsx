@@ -20,9 +20,9 @@ import { MISSING_VALUE } from '../profile.constant';
 import type { Metrics } from '../profile.interface';
 
 const BAR_GAP = 10;
-const CHART_HEIGHT = 84;
+const CHART_HEIGHT = 90;
 /** Leaves room for the label above a bar of 100%. */
-const MAX_VALUE = 112;
+const MAX_VALUE = 118;
 /** Keeps the bar of a day off or of 0% visible. */
 const MIN_BAR_VALUE = 5;
 

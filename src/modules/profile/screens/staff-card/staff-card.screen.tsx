@@ -24,7 +24,8 @@ export function StaffCardScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const styles = useStyles();
   const format = useFormatters();
-  const { user, codeSize, isInForeground, closeCard } = useStaffCardViewModel();
+  const { user, codeSize, isInForeground, isOnline, closeCard } =
+    useStaffCardViewModel();
   return (
     <SafeAreaView style={styles.screen}>
       <StatusBar barStyle="light-content" />
@@ -66,7 +67,7 @@ export function StaffCardScreen(): ReactElement {
           </Column>
         </Column>
         <AppText color="onNavySecondary" align="center">
-          {t('card.hint')}
+          {isOnline && t('card.hint')}
         </AppText>
       </ScrollView>
     </SafeAreaView>

@@ -14,6 +14,7 @@ export const useStyles = createStyles(({ colors }) => ({
   },
   card: {
     padding: SPACING.gutter,
+    paddingTop: SPACING.lg,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
