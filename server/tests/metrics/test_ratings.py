@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.factories import build_queued_payload
 from tests.support.profile import create_completed_trip, create_platform_client, create_ratings
+from tests.support.shifts import post_arrival, post_write
 from wardiya.metrics.models import Rating
 from wardiya.metrics.ratings import calculate_system_score, rate_completed_trip
 
@@ -29,6 +30,15 @@ async def list_scores(client):
 )
 def test_system_score_follows_the_on_time_share(on_time_count, expected_score):
     assert calculate_system_score(on_time_count, 100) == expected_score
+
+
+@pytest.mark.parametrize("path", ["/trips/{trip.id}/end", "/shifts/{trip.shift_id}/end"])
+async def test_completing_a_trip_rates_it(driver_client, running_trip, path):
+    await post_arrival(driver_client, running_trip, 0)
+
+    await post_write(driver_client, path.format(trip=running_trip))
+
+    assert await list_scores(driver_client) == [("system", 5)]
 
 
 async def test_trip_without_arrivals_is_not_rated(context, driver_client, factory, driver):

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../dev/testing/factories';
 import {
@@ -66,6 +66,16 @@ it('warns with the number of unsent items before signing out', async () => {
   expect(
     await screen.findByText(/^2 items have not been sent/),
   ).toBeOnTheScreen();
+});
+
+it('returns to sign-in after a confirmed sign-out', async () => {
+  await renderSettings({ handlers: { 'POST /auth/logout': null } });
+  await pressButton('Sign out');
+  const dialog = await screen.findByLabelText('Sign out?');
+
+  fireEvent.press(within(dialog).getByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
 it('opens the system settings for a denied permission', async () => {
