@@ -6,7 +6,7 @@ from typing import Any
 from zoneinfo import ZoneInfo
 
 from google.transit.gtfs_realtime_pb2 import FeedHeader, FeedMessage, VehiclePosition
-from sqlalchemy import Row, select
+from sqlalchemy import Row, Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.clock import get_now
@@ -29,16 +29,17 @@ _OCCUPANCY_BANDS = (
     (0, VehiclePosition.EMPTY),
 )
 
+# Ids are read as text, because building and formatting UUID objects dominates a large feed.
 _SELECT_RUNNING_TRIPS = (
     select(
-        Trip.id,
+        cast(Trip.id, Text),
         Trip.external_trip_id,
         Trip.planned_start,
         TRIP_LOAD.label("load"),
-        Trip.route_id,
+        cast(Trip.route_id, Text),
         Route.gtfs_route_id,
         Route.gtfs_direction_id,
-        Shift.vehicle_id,
+        cast(Shift.vehicle_id, Text),
         Vehicle.fleet_no,
         Vehicle.plate,
         Vehicle.capacity,
@@ -60,8 +61,8 @@ _SELECT_RUNNING_TRIPS = (
 def _describe_trip(row: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> dict[str, object]:
     start = row.planned_start.astimezone(time_zone)
     return {
-        "trip_id": row.external_trip_id or str(row.id),
-        "route_id": row.gtfs_route_id or str(row.route_id),
+        "trip_id": row.external_trip_id or row.id,
+        "route_id": row.gtfs_route_id or row.route_id,
         "direction_id": row.gtfs_direction_id,
         "start_date": f"{start:%Y%m%d}",
         "start_time": f"{start:%H:%M:%S}",
@@ -73,7 +74,7 @@ def _describe_vehicle(row: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> dict[s
     percentage = math.ceil(100 * row.load / row.capacity)
     return {
         "trip": _describe_trip(row, time_zone),
-        "vehicle": {"id": str(row.vehicle_id), "label": row.fleet_no, "license_plate": row.plate},
+        "vehicle": {"id": row.vehicle_id, "label": row.fleet_no, "license_plate": row.plate},
         "position": {
             "latitude": row.lat,
             "longitude": row.lng,
@@ -97,6 +98,6 @@ async def build_vehicle_feed(session: AsyncSession, time_zone: ZoneInfo) -> byte
             incrementality=FeedHeader.FULL_DATASET,
             timestamp=int(now.timestamp()),
         ),
-        entity=[{"id": str(row.id), "vehicle": _describe_vehicle(row, time_zone)} for row in rows],
+        entity=[{"id": row.id, "vehicle": _describe_vehicle(row, time_zone)} for row in rows],
     )
     return bytes(feed.SerializeToString())
