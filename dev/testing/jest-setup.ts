@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -10,3 +11,11 @@ jest.mock(
 jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// React Query arms a garbage collection timer even for a query that has left the cache.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer as number),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer as number),
+});

@@ -10,7 +10,7 @@ interface FilterChipsProps<Value> {
   options: { value: Value; label: string }[];
   /** Omit for chips that act as plain buttons. */
   value?: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A row of pills that scrolls to the screen's edges. Place it inside the gutter. */

@@ -18,7 +18,7 @@ export interface TileOption<Value> {
 interface OptionTilesProps<Value> {
   options: TileOption<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One row of large radio buttons. */
