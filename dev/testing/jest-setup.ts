@@ -1,5 +1,9 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -10,6 +14,8 @@ jest.mock(
 );
 jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
 
+// The bottom sheet passes dependency arrays for the browser, and Reanimated warns about each one.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });
 
 // React Query arms a garbage collection timer even for a query that has left the cache.

@@ -1,8 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildErrorResponse, throwTimeout } from '../../../../dev/testing/http-stub';
+import {
+  buildErrorResponse,
+  throwTimeout,
+} from '../../../../dev/testing/http-stub';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
-import { buildActiveShift, buildToday } from '../../../../dev/testing/shift-factories';
+import {
+  buildActiveShift,
+  buildToday,
+} from '../../../../dev/testing/shift-factories';
 
 async function openFares(faresHandler = { items: [], nextCursor: null }) {
   const app = await renderApp({
@@ -13,27 +20,25 @@ async function openFares(faresHandler = { items: [], nextCursor: null }) {
     },
   });
   await app.navigateWith(navigation =>
-    navigation.navigate('Fares', { shiftId: 'shift-1', tripId: 'shift-1-trip-1' }),
+    navigation.navigate('Fares', {
+      shiftId: 'shift-1',
+      tripId: 'shift-1-trip-1',
+    }),
   );
   return app;
 }
 
 async function openAddFare() {
   const app = await openFares();
-  await pressByRole('button', 'Add fare');
+  await pressButton('Add fare');
   await screen.findByRole('button', { name: 'Save cash fare' });
   return app;
 }
 
-async function pressByRole(role, name) {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
-}
-
 async function saveTypedAmount(text) {
-  await pressByRole('radio', 'Other');
+  fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
   fireEvent.changeText(screen.getByLabelText('Amount, AED'), text);
-  await pressByRole('button', 'Save cash fare');
+  await pressButton('Save cash fare');
 }
 
 function getQueuedBodies({ services }) {
@@ -49,7 +54,9 @@ it('stores one fare for a double tap on Save', async () => {
     fireEvent.press(saveButton);
   });
 
-  expect(getQueuedBodies(app)).toMatchObject([{ method: 'cash', amount: '3.00' }]);
+  expect(getQueuedBodies(app)).toMatchObject([
+    { method: 'cash', amount: '3.00' },
+  ]);
 });
 
 it('saves an amount typed in Arabic digits', async () => {
@@ -71,9 +78,11 @@ it('asks before saving over ten times the largest preset', async () => {
 
 it('tells the driver when the phone cannot store the fare', async () => {
   const { adapters } = await openAddFare();
-  jest.spyOn(adapters.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+  jest
+    .spyOn(adapters.storage, 'setItem')
+    .mockRejectedValueOnce(new Error('disk full'));
 
-  await pressByRole('button', 'Save cash fare');
+  await pressButton('Save cash fare');
 
   expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
 });
