@@ -117,3 +117,21 @@ test('before a shift', async ({ phone, dispatcherApi }) => {
   await waitForKey(phone, 'today:empty.title');
   await phone.saveScreenshot('today-cancelled');
 });
+
+test('between trips, and a shift that cannot load', async ({
+  phone,
+  dispatcherApi,
+}) => {
+  await planShift(dispatcherApi, { startsInMinutes: 10 });
+  await phone.page.route('**/shifts/today', route => route.abort());
+  await phone.signIn(DRIVER_STAFF_ID);
+  await waitForKey(phone, 'common:actions.retry');
+  await phone.saveScreenshot('today-error');
+
+  await phone.page.unroute('**/shifts/today');
+  await phone.setPermission('location', 'denied');
+  await phone.restartApp();
+  await pressKey(phone, 'today:startShift');
+  await waitForKey(phone, 'today:endShift');
+  await phone.saveScreenshot('today-between-trips');
+});

@@ -61,6 +61,15 @@ async def test_cancelled_shift_is_reported_only_around_now(
     assert (today["closedShift"] is not None) == is_reported
 
 
+async def test_cancelled_shift_that_another_replaces_is_not_reported(
+    driver_client, factory, driver
+):
+    await create_shift_id(factory, driver, 0, status=ShiftStatus.CANCELLED)
+    await create_shift_id(factory, driver, 10)
+
+    assert (await driver_client.get("/shifts/today")).json()["closedShift"] is None
+
+
 async def test_another_drivers_shift_is_not_listed(other_driver_client, running_trip):
     assert await fetch_today_ids(other_driver_client) == (None, [])
 

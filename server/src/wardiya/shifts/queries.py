@@ -3,10 +3,10 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, or_, select
+from sqlalchemy import Select, and_, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased, joinedload
 
 from wardiya.core.clock import get_now
 from wardiya.shifts.models import OPEN_STATUSES, Shift, ShiftStatus
@@ -45,6 +45,14 @@ async def find_current_shift(session: AsyncSession, driver_id: UUID) -> Shift | 
 async def find_closed_shift(session: AsyncSession, driver_id: UUID) -> Shift | None:
     """Return the shift that Today explains: just ended or missed, or cancelled while due."""
     now = get_now()
+    replacement = aliased(Shift)
+    is_replaced = exists().where(
+        Shift.status == ShiftStatus.CANCELLED,
+        replacement.driver_id == driver_id,
+        replacement.status != ShiftStatus.CANCELLED,
+        replacement.planned_start < Shift.planned_end,
+        replacement.planned_end > Shift.planned_start,
+    )
     return await session.scalar(
         select(Shift)
         .options(*SHIFT_RESPONSE_OPTIONS)
@@ -53,6 +61,7 @@ async def find_closed_shift(session: AsyncSession, driver_id: UUID) -> Shift | N
             Shift.status.not_in(OPEN_STATUSES),
             Shift.planned_start <= now + timedelta(hours=CURRENT_SHIFT_HORIZON_HOURS),
             func.coalesce(Shift.actual_end, Shift.planned_end) > now - CLOSED_SHIFT_RETENTION,
+            ~is_replaced,
         )
         .order_by(func.coalesce(Shift.actual_end, Shift.planned_start).desc())
         .limit(1)

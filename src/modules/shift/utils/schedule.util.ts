@@ -15,15 +15,6 @@ export function getWindowStartMs(
   return Date.parse(shift.plannedStart) - config.startWindowMinutes * MINUTE_MS;
 }
 
-function isReplacedBy(closedShift: ShiftHeader, shift: Shift | null): boolean {
-  return (
-    shift !== null &&
-    closedShift.status === 'cancelled' &&
-    Date.parse(shift.plannedStart) < Date.parse(closedShift.plannedEnd) &&
-    Date.parse(shift.plannedEnd) > Date.parse(closedShift.plannedStart)
-  );
-}
-
 /**
  * Repeats the server's choice of the current shift, because `today` may be hours old.
  * `cachedShifts` are the shifts that can be driven offline, in order, with writes applied.
@@ -48,15 +39,11 @@ export function buildSchedule(
     null;
   const endedShifts = cachedShifts.filter(shift => !isShiftOpen(shift));
   const excludedIds = [currentShift, ...endedShifts].map(shift => shift?.id);
-  const closedShift = endedShifts.at(-1) ?? today.closedShift;
   return {
     currentShift,
     upcomingShifts: today.upcomingShifts.filter(
       shift => isUnexpired(shift) && !excludedIds.includes(shift.id),
     ),
-    closedShift:
-      closedShift && !isReplacedBy(closedShift, currentShift)
-        ? closedShift
-        : null,
+    closedShift: endedShifts.at(-1) ?? today.closedShift,
   };
 }

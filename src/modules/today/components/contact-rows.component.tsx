@@ -38,12 +38,14 @@ export function ContactRows({
         }
         onPress={onOpenMessages}
       />
-      <ListRow
-        leading={<IconCircle icon="warning-outline" tone="danger" />}
-        title={t('contact.report')}
-        subtitle={t('contact.reportHint')}
-        onPress={onReport}
-      />
+      {hasShift && (
+        <ListRow
+          leading={<IconCircle icon="warning-outline" tone="danger" />}
+          title={t('contact.report')}
+          subtitle={t('contact.reportHint')}
+          onPress={onReport}
+        />
+      )}
     </ListGroup>
   );
 }

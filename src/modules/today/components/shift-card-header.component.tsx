@@ -116,7 +116,7 @@ export function ShiftCardHeader({
         </AppText>
         <Row gap={SPACING.xs}>
           <Icon name="bus" color="onNavySecondary" size={16} />
-          <AppText color="onNavySecondary">
+          <AppText variant="label" weight="medium" color="onNavySecondary">
             {t('common:busName', { fleetNo: shift.vehicle.fleetNo })}
           </AppText>
         </Row>
@@ -146,5 +146,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.navy,
   },
   flexible: { flex: 1 },
-  wrapping: { flexWrap: 'wrap', rowGap: 0, columnGap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap', rowGap: 0, columnGap: SPACING.xs },
 }));
