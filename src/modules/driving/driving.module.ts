@@ -1,4 +1,5 @@
 import type { AppModule } from '../../shared';
+import { TripScreen } from './screens/trip/trip.screen';
 import { ar } from './translations/ar';
 import { en } from './translations/en';
 
@@ -16,4 +17,5 @@ declare global {
 export const drivingModule: AppModule = {
   name: 'driving',
   translations: { en, ar },
+  screens: [{ name: 'Trip', component: TripScreen }],
 };
