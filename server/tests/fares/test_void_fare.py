@@ -5,7 +5,7 @@ import pytest
 from tests.support.factories import build_queued_payload
 from wardiya.core.clock import get_now
 from wardiya.fares.models import FareStatus
-from wardiya.shifts.models import ShiftEndSource, ShiftStatus
+from wardiya.shifts.models import ShiftStatus
 
 
 async def post_void(client, **fields):
@@ -18,8 +18,7 @@ async def fare_of_ended_shift(factory, running_trip, clock):
     await factory.update_row(
         running_trip.shift,
         status=ShiftStatus.COMPLETED,
-        end_source=ShiftEndSource.DRIVER,
-        actual_end=get_now() + timedelta(minutes=10),
+        driver_ended_at=get_now() + timedelta(minutes=10),
     )
     clock.shift(timedelta(minutes=20))
     return fare

@@ -11,7 +11,7 @@ from wardiya.core.database import load_entity
 from wardiya.core.errors import ConflictError, InvalidFieldError
 from wardiya.fares.models import Fare, FareStatus, FareVoid
 from wardiya.fares.schemas import FareVoidCreate
-from wardiya.shifts.models import Shift, ShiftEndSource
+from wardiya.shifts.models import Shift
 from wardiya.shifts.recording import clamp_recorded_at, flag_if_closed
 from wardiya.trips.access import load_accessible_trip
 from wardiya.users.models import Principal
@@ -35,10 +35,10 @@ async def _lock_target_fare(
 
 
 def _check_shift_not_ended(shift: Shift, recorded_at: datetime) -> None:
-    driver_end = shift.actual_end if shift.end_source is ShiftEndSource.DRIVER else None
+    driver_end = shift.driver_ended_at
     if driver_end is not None and recorded_at > driver_end:
         raise ConflictError(
-            "shift_ended", f"recorded_at={recorded_at} is after actual_end={driver_end}"
+            "shift_ended", f"recorded_at={recorded_at} is after driver_ended_at={driver_end}"
         )
 
 
