@@ -10,7 +10,7 @@ export interface Period {
 
 export interface FleetFilter {
   search: string;
-  active: boolean;
+  active?: boolean;
   freeFrom?: string;
   freeUntil?: string;
 }

@@ -1,4 +1,8 @@
 import type { AppModule } from '../../shared';
+import { DriverEditorScreen } from './screens/driver-editor/driver-editor.screen';
+import { DriversScreen } from './screens/drivers/drivers.screen';
+import { VehicleEditorScreen } from './screens/vehicle-editor/vehicle-editor.screen';
+import { VehiclesScreen } from './screens/vehicles/vehicles.screen';
 import { ar } from './translations/ar';
 import { en } from './translations/en';
 
@@ -19,4 +23,14 @@ declare global {
 export const fleetModule: AppModule = {
   name: 'fleet',
   translations: { en, ar },
+  screens: [
+    { name: 'Vehicles', role: 'dispatcher', component: VehiclesScreen },
+    {
+      name: 'VehicleEditor',
+      role: 'dispatcher',
+      component: VehicleEditorScreen,
+    },
+    { name: 'Drivers', role: 'dispatcher', component: DriversScreen },
+    { name: 'DriverEditor', role: 'dispatcher', component: DriverEditorScreen },
+  ],
 };

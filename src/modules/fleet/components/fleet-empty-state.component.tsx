@@ -29,7 +29,7 @@ export function FleetEmptyState({
   if (filter.search) {
     return <NoResults />;
   }
-  if (filter.freeFrom || !filter.active) {
+  if (filter.freeFrom || filter.active === false) {
     const reason = filter.active ? 'noneFree' : 'noneInactive';
     return (
       <EmptyState

@@ -1,11 +1,15 @@
-import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  skipToken,
+} from '@tanstack/react-query';
 
-import { CURSOR_PAGING, type AppServices } from '../../../core';
+import { CURSOR_PAGING, type AppServices, type Schemas } from '../../../core';
 import type { FleetFilter, Vehicle } from '../fleet.interface';
 
 const vehicleKeys = {
   lists: ['vehicles', 'list'] as const,
-  getDetail: (vehicleId: string) => ['vehicles', 'detail', vehicleId] as const,
+  getDetail: (vehicleId?: string) => ['vehicles', 'detail', vehicleId] as const,
 };
 
 export function buildVehiclesQuery({ api }: AppServices, filter: FleetFilter) {
@@ -18,20 +22,37 @@ export function buildVehiclesQuery({ api }: AppServices, filter: FleetFilter) {
   });
 }
 
-export function buildVehicleQuery({ api }: AppServices, vehicleId: string) {
+export function buildVehicleQuery({ api }: AppServices, vehicleId?: string) {
   return queryOptions({
     queryKey: vehicleKeys.getDetail(vehicleId),
-    queryFn: () =>
-      api.get('/vehicles/{vehicle_id}', { path: { vehicle_id: vehicleId } }),
+    queryFn: vehicleId
+      ? () =>
+          api.get('/vehicles/{vehicle_id}', { path: { vehicle_id: vehicleId } })
+      : skipToken,
   });
 }
 
-/** Stores the server's answer to a write and refetches the lists that show the vehicle. */
-export function cacheVehicle(
-  { queryClient }: AppServices,
-  vehicle: Vehicle,
-): void {
+function cacheVehicle({ queryClient }: AppServices, vehicle: Vehicle): Vehicle {
   queryClient.setQueryData(vehicleKeys.getDetail(vehicle.id), vehicle);
   queryClient.invalidateQueries({ queryKey: vehicleKeys.lists });
-  queryClient.invalidateQueries({ queryKey: ['shifts'] });
+  return vehicle;
+}
+
+export async function createVehicle(
+  services: AppServices,
+  body: Schemas['VehicleCreate'],
+): Promise<Vehicle> {
+  return cacheVehicle(services, await services.api.post('/vehicles', { body }));
+}
+
+export async function updateVehicle(
+  services: AppServices,
+  vehicleId: string,
+  body: Schemas['VehicleUpdate'],
+): Promise<Vehicle> {
+  const path = { vehicle_id: vehicleId };
+  return cacheVehicle(
+    services,
+    await services.api.patch('/vehicles/{vehicle_id}', { path, body }),
+  );
 }

@@ -116,8 +116,6 @@ export const ar: ArabicTranslations<typeof en> = {
     add: 'إضافة صورة',
     change: 'تغيير الصورة',
     remove: 'إزالة الصورة',
-    removeTitle: 'إزالة هذه الصورة؟',
-    removeMessage: 'ستظهر الأحرف الأولى في الملف الشخصي وبطاقة الموظف.',
     notSaved: 'حُفظ السائق ولم تُحفظ الصورة. {{reason}}',
   },
   errors: {

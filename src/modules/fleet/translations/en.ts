@@ -106,8 +106,6 @@ export const en = {
     add: 'Add photo',
     change: 'Change photo',
     remove: 'Remove photo',
-    removeTitle: 'Remove this photo?',
-    removeMessage: 'The profile and the staff card will show initials instead.',
     notSaved: 'The driver is saved, but not the photo. {{reason}}',
   },
   errors: {

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '../../../core';
 import { showToast, useShowError } from '../../../shared';
+import { SHIFTS_KEY } from '../repositories/planner.repository';
 
 /** A write to a shift. It stays pending until the shift queries show its outcome. */
 export function useShiftChange<Result, Variables = void>(
@@ -13,6 +14,6 @@ export function useShiftChange<Result, Variables = void>(
     mutationFn: sendChange,
     onSuccess: () => showToast('success', successText),
     onError: useShowError(),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ['shifts'] }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: SHIFTS_KEY }),
   });
 }

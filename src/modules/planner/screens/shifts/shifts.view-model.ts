@@ -1,0 +1,71 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useServices, type Schemas } from '../../../../core';
+import { openTab, useAppNavigation, useScreenParams } from '../../../../shared';
+import { useAgencyCalendar } from '../../hooks/agency-calendar.hook';
+import {
+  buildDayShiftsQuery,
+  buildShiftCountsQuery,
+} from '../../repositories/planner.repository';
+import { addDays, listAlignedWeekDays, type Day } from '../../utils/day.util';
+
+type Status = Schemas['ShiftStatus'];
+
+const STATUSES: Status[] = [
+  'active',
+  'assigned',
+  'missed',
+  'completed',
+  'cancelled',
+];
+
+export function useShiftsViewModel() {
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const { today, getNoon } = useAgencyCalendar();
+  // The day and status are route parameters so that the planner can show what it has saved.
+  const params = useScreenParams<'Shifts'>();
+  const { day = today, status } = params ?? {};
+  const [isSearching, setIsSearching] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const search = isSearching ? searchText : '';
+
+  const query = useInfiniteQuery(
+    buildDayShiftsQuery(services, { date: day, search, status }),
+  );
+  const counts = useQuery({
+    ...buildShiftCountsQuery(services, { date: day, search }),
+    placeholderData: keepPreviousData,
+  }).data;
+
+  return {
+    query,
+    day,
+    dayNoon: getNoon(day),
+    weekDays: listAlignedWeekDays(day, addDays(today, -1)),
+    status,
+    statusCounts: STATUSES.map(value => ({ value, count: counts?.[value] })),
+    totalCount:
+      counts && STATUSES.reduce((sum, value) => sum + counts[value], 0),
+    flaggedCount: counts?.flagged ?? 0,
+    isSearching,
+    search,
+    setSearchText,
+    toggleSearch: () => setIsSearching(!isSearching),
+    // Today is stored as no day, so that the tab follows the date past midnight.
+    selectDay: (newDay: Day) =>
+      openTab(navigation, 'Shifts', {
+        day: newDay === today ? undefined : newDay,
+        status,
+      }),
+    selectStatus: (newStatus?: Status) =>
+      openTab(navigation, 'Shifts', { ...params, status: newStatus }),
+    openPlanner: () => navigation.navigate('ShiftPlanner', { day }),
+    openFlaggedShifts: () => navigation.navigate('FlaggedShifts'),
+  };
+}
