@@ -21,7 +21,7 @@ interface FleetListScreenProps<Item, Scope> {
     query: PagedQuery<Item>;
     filter: FleetFilter;
     scope: Scope;
-    setScope(scope: Scope): void;
+    setScope: (scope: NoInfer<Scope>) => void;
     setSearch(text: string): void;
     openEditor(): void;
   };
