@@ -139,10 +139,9 @@ async def store_digest_batch(session: AsyncSession) -> int:
     levels = await _claim_fares(session, get_now())
     if not levels:
         return 0
-    newly_overdue_fares = [fare for fare in levels if fare.notified_age_days == 0]
-    await _notify_drivers(session, newly_overdue_fares)
+    await _notify_drivers(session, [fare for fare in levels if fare.notified_age_days == 0])
     await _notify_dispatchers(session, levels)
     for fare, level in levels.items():
         fare.notified_age_days = level
-    await emit_dues_updated(session, newly_overdue_fares)
+    await emit_dues_updated(session)
     return len(levels)
