@@ -1,4 +1,5 @@
 import type { Schemas } from '../../core';
+import type { SheetProps } from '../../shared';
 
 export type Due = Schemas['DueResponse'];
 export type AgeBucket = Schemas['AgeBucket'];
@@ -22,6 +23,8 @@ export interface DriverDue {
   isWaiting: boolean;
   createdAt: string;
 }
+
+export type SheetState = Pick<SheetProps, 'isOpen' | 'onClose'>;
 
 export interface AccountFilter {
   search?: string;

@@ -165,6 +165,16 @@ it('requires a reason to undo a settlement', async () => {
   expect(await screen.findByText('Enter a reason.')).toBeOnTheScreen();
 });
 
+it('asks before discarding a typed reason', async () => {
+  await openAccount();
+  await pressText('Undo');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Wrong');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('voids each selected fare', async () => {
   const { http } = await openAccount({ 'POST /fare-voids': {} });
   await pressText('Select all');

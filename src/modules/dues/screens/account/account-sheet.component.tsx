@@ -1,61 +1,41 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Sheet } from '../../../../shared';
 import {
-  CorrectionForm,
-  UndoForm,
-  VoidForm,
-} from '../../components/fare-forms.component';
-import { PauseForm } from '../../components/pause-form.component';
-import { RemindForm } from '../../components/remind-form.component';
+  CorrectionSheet,
+  UndoSheet,
+  VoidSheet,
+} from '../../components/fare-sheets.component';
+import { PauseSheet } from '../../components/pause-sheet.component';
+import { RemindSheet } from '../../components/remind-sheet.component';
+import type { SheetState } from '../../dues.interface';
 import type { AccountAction } from './account.view-model';
 
-interface AccountSheetProps {
+interface AccountSheetProps extends SheetState {
   accountKey: string;
   action: AccountAction;
-  isOpen: boolean;
-  onClose(): void;
 }
 
 export function AccountSheet({
   accountKey,
   action,
-  isOpen,
-  onClose,
+  ...sheetState
 }: AccountSheetProps): ReactElement {
-  const { t } = useTranslation('dues');
-
-  function renderForm(): ReactElement {
-    switch (action.name) {
-      case 'void':
-        return <VoidForm dues={action.dues} onDone={onClose} />;
-      case 'correct':
-        return <CorrectionForm dues={action.dues} onDone={onClose} />;
-      case 'undo':
-        return <UndoForm settlementId={action.settlementId} onDone={onClose} />;
-      case 'pause':
-        return <PauseForm accountKey={accountKey} onDone={onClose} />;
-      case 'remind':
-        return (
-          <RemindForm
-            accountKey={accountKey}
-            dues={action.dues}
-            onDone={onClose}
-          />
-        );
-    }
+  switch (action.name) {
+    case 'void':
+      return <VoidSheet {...sheetState} dues={action.dues} />;
+    case 'correct':
+      return <CorrectionSheet {...sheetState} dues={action.dues} />;
+    case 'undo':
+      return <UndoSheet {...sheetState} settlementId={action.settlementId} />;
+    case 'pause':
+      return <PauseSheet {...sheetState} accountKey={accountKey} />;
+    case 'remind':
+      return (
+        <RemindSheet
+          {...sheetState}
+          accountKey={accountKey}
+          dues={action.dues}
+        />
+      );
   }
-
-  return (
-    <Sheet
-      key={action.name}
-      isOpen={isOpen}
-      isPersistent={action.name !== 'remind'}
-      title={t(`${action.name}.title`)}
-      onClose={onClose}
-    >
-      {renderForm()}
-    </Sheet>
-  );
 }

@@ -165,6 +165,7 @@ export function AccountScreen(): ReactElement {
       </QueryView>
       {action && (
         <AccountSheet
+          key={viewModel.sheetOpenCount}
           accountKey={viewModel.accountKey}
           action={action}
           isOpen={viewModel.isSheetOpen}

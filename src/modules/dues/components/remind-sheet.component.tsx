@@ -8,26 +8,27 @@ import {
   IconCircle,
   ListGroup,
   ListRow,
+  Sheet,
   showToast,
   useFormatters,
   useShowError,
 } from '../../../shared';
-import type { Due } from '../dues.interface';
+import type { Due, SheetState } from '../dues.interface';
 import { useDuesMutation } from '../hooks/dues-mutation.hook';
 import { sumDues } from '../utils/due-total.util';
 
-interface RemindFormProps {
+interface RemindSheetProps extends SheetState {
   accountKey: string;
   dues: Due[];
-  onDone(): void;
 }
 
 /** One row for each bus on which the account owes. */
-export function RemindForm({
+export function RemindSheet({
   accountKey,
   dues,
-  onDone,
-}: RemindFormProps): ReactElement {
+  isOpen,
+  onClose,
+}: RemindSheetProps): ReactElement {
   const { t } = useTranslation(['dues', 'notification', 'common']);
   const { api } = useServices();
   const format = useFormatters();
@@ -38,13 +39,13 @@ export function RemindForm({
     {
       onSuccess({ driverName }) {
         showToast('success', t('remind.success', { name: driverName }));
-        onDone();
+        onClose();
       },
       onError: useShowError(),
     },
   );
   return (
-    <>
+    <Sheet isOpen={isOpen} title={t('remind.title')} onClose={onClose}>
       <AppText color="secondary">{t('remind.message')}</AppText>
       <ListGroup>
         {[...fleetNos].map(([vehicleId, fleetNo]) => {
@@ -70,6 +71,6 @@ export function RemindForm({
           );
         })}
       </ListGroup>
-    </>
+    </Sheet>
   );
 }

@@ -7,13 +7,17 @@ import {
   AppText,
   Button,
   FormField,
+  Sheet,
   showToast,
+  useConfirmDiscard,
   useShowFormError,
   type TextFieldProps,
 } from '../../../shared';
+import type { SheetState } from '../dues.interface';
 import { useDuesMutation } from '../hooks/dues-mutation.hook';
 
-interface TextActionFormProps {
+interface TextActionSheetProps extends SheetState {
+  title: string;
   message: string;
   /** `name` is the request's field, so that the server's error appears beside it. */
   field: TextFieldProps & { name: string };
@@ -24,11 +28,11 @@ interface TextActionFormProps {
   /** Further inputs, above the field. */
   children?: ReactNode;
   sendRequest(text: string, localId: string): Promise<unknown>;
-  onDone(): void;
 }
 
-/** The content of a sheet that asks for one required text and then sends a write. */
-export function TextActionForm({
+/** A sheet that asks for one required text and then sends a write. */
+export function TextActionSheet({
+  title,
   message,
   field,
   missingText,
@@ -37,8 +41,10 @@ export function TextActionForm({
   isDestructive,
   children,
   sendRequest,
-  onDone,
-}: TextActionFormProps): ReactElement {
+  isOpen,
+  onClose,
+}: TextActionSheetProps): ReactElement {
+  const confirmDiscard = useConfirmDiscard();
   const form = useForm({
     defaultValues: { [field.name]: '' },
     resolver: zodResolver(
@@ -48,15 +54,22 @@ export function TextActionForm({
   const { isPending, mutate } = useDuesMutation(sendRequest, {
     onSuccess() {
       showToast('success', successText);
-      onDone();
+      onClose();
     },
     onError: useShowFormError(form),
   });
   const submitForm = form.handleSubmit(values =>
     mutate(values[field.name] ?? ''),
   );
+
+  async function requestClose(): Promise<void> {
+    if (!form.getValues(field.name) || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
   return (
-    <>
+    <Sheet isPersistent isOpen={isOpen} title={title} onClose={requestClose}>
       <AppText color="secondary">{message}</AppText>
       {children}
       <FormField control={form.control} returnKeyType="done" {...field} />
@@ -66,6 +79,6 @@ export function TextActionForm({
         isBusy={isPending}
         onPress={submitForm}
       />
-    </>
+    </Sheet>
   );
 }

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useServerConfig, useServices } from '../../../core';
 import { useFormatters } from '../../../shared';
-import type { Due } from '../dues.interface';
+import type { Due, SheetState } from '../dues.interface';
 import { sumDues } from '../utils/due-total.util';
-import { TextActionForm } from './text-action-form.component';
+import { TextActionSheet } from './text-action-sheet.component';
 
-interface FaresFormProps {
+interface FaresSheetProps extends SheetState {
   dues: Due[];
-  onDone(): void;
 }
 
 function useSelectionText(dues: Due[]): string {
@@ -31,7 +30,10 @@ function useReasonProps(placeholder: string) {
   };
 }
 
-export function VoidForm({ dues, onDone }: FaresFormProps): ReactElement {
+export function VoidSheet({
+  dues,
+  ...sheetState
+}: FaresSheetProps): ReactElement {
   const { t } = useTranslation('dues');
   const { api } = useServices();
 
@@ -44,22 +46,28 @@ export function VoidForm({ dues, onDone }: FaresFormProps): ReactElement {
   }
 
   return (
-    <TextActionForm
+    <TextActionSheet
+      {...sheetState}
+      title={t('void.title')}
       {...useReasonProps(t('void.placeholder'))}
       message={t('void.message', { fares: useSelectionText(dues) })}
       submitLabel={t('void.submit')}
       successText={t('void.success')}
       sendRequest={voidFares}
-      onDone={onDone}
     />
   );
 }
 
-export function CorrectionForm({ dues, onDone }: FaresFormProps): ReactElement {
+export function CorrectionSheet({
+  dues,
+  ...sheetState
+}: FaresSheetProps): ReactElement {
   const { t } = useTranslation('dues');
   const { api } = useServices();
   return (
-    <TextActionForm
+    <TextActionSheet
+      {...sheetState}
+      title={t('correct.title')}
       message={t('correct.message', { fares: useSelectionText(dues) })}
       field={{
         name: 'accountRef',
@@ -77,24 +85,24 @@ export function CorrectionForm({ dues, onDone }: FaresFormProps): ReactElement {
           body: { localId, accountRef, fareIds: dues.map(due => due.id) },
         })
       }
-      onDone={onDone}
     />
   );
 }
 
-interface UndoFormProps {
+interface UndoSheetProps extends SheetState {
   settlementId: string;
-  onDone(): void;
 }
 
-export function UndoForm({
+export function UndoSheet({
   settlementId,
-  onDone,
-}: UndoFormProps): ReactElement {
+  ...sheetState
+}: UndoSheetProps): ReactElement {
   const { t } = useTranslation('dues');
   const { api } = useServices();
   return (
-    <TextActionForm
+    <TextActionSheet
+      {...sheetState}
+      title={t('undo.title')}
       {...useReasonProps(t('undo.placeholder'))}
       message={t('undo.message')}
       submitLabel={t('undo.submit')}
@@ -105,7 +113,6 @@ export function UndoForm({
           body: { localId, reason },
         })
       }
-      onDone={onDone}
     />
   );
 }

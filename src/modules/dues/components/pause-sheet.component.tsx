@@ -10,27 +10,29 @@ import {
   Row,
   useFormatters,
 } from '../../../shared';
-import { TextActionForm } from './text-action-form.component';
+import type { SheetState } from '../dues.interface';
+import { TextActionSheet } from './text-action-sheet.component';
 
 const PRESET_DAY_COUNTS = [3, 7, 14, 30];
 const DEFAULT_DAY_COUNT = 7;
 
-interface PauseFormProps {
+interface PauseSheetProps extends SheetState {
   accountKey: string;
-  onDone(): void;
 }
 
-export function PauseForm({
+export function PauseSheet({
   accountKey,
-  onDone,
-}: PauseFormProps): ReactElement {
+  ...sheetState
+}: PauseSheetProps): ReactElement {
   const { t } = useTranslation(['dues', 'common']);
   const { api } = useServices();
   const format = useFormatters();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const lastDay = format.toAgencyTime().add(dayCount, 'days');
   return (
-    <TextActionForm
+    <TextActionSheet
+      {...sheetState}
+      title={t('pause.title')}
       message={t('pause.message')}
       field={{
         name: 'note',
@@ -47,7 +49,6 @@ export function PauseForm({
           body: { note, pausedUntil: lastDay.format('YYYY-MM-DD') },
         })
       }
-      onDone={onDone}
     >
       <Row>
         <IconButton
@@ -80,6 +81,6 @@ export function PauseForm({
         value={String(dayCount)}
         onChange={value => setDayCount(Number(value))}
       />
-    </TextActionForm>
+    </TextActionSheet>
   );
 }
