@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, FilterChips, useFormatters } from '../../../../shared';
+import { NotificationsOffBanner } from '../../../notification';
 import { NotificationFilterBanner } from '../../components/notification-filter-banner.component';
 import { SummaryCard } from '../../components/summary-card.component';
 import type {
@@ -30,6 +31,7 @@ export function DispatcherDuesHeader({
       {summary?.isReminderJobStale && (
         <Banner tone="danger" icon="warning" text={t('dispatcher.stale')} />
       )}
+      <NotificationsOffBanner />
       {totals && totals.outstanding.fareCount > 0 && (
         <SummaryCard
           summary={totals}
