@@ -1,6 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner, createStyles, SPACING, SyncBanner } from '../../../shared';
@@ -33,12 +38,17 @@ export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
   const { t } = useTranslation('driving');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const isRunning = trip.status === 'running';
   const isShiftActive = shift.status === 'active';
   const { isMapUnavailable, markTilesLoaded } = useMapAvailability();
   const [openSheet, setOpenSheet] = useState<'fare' | 'stops' | null>(null);
   const [selectedMode, setSelectedMode] = useState<CameraMode | null>(null);
-  const [heights, setHeights] = useState({ screen: 0, header: 0, panel: 0 });
+  const [heights, setHeights] = useState({
+    screen: windowHeight,
+    header: 0,
+    panel: 0,
+  });
   const lifecycle = useTripLifecycle(details);
   useKeepAwake(isShiftActive);
 

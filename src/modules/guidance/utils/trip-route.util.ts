@@ -1,4 +1,4 @@
-import { lruMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Schemas } from '../../../core';
 import type { TimedStop } from './estimate.util';
@@ -15,15 +15,8 @@ export interface TripRoute {
   stops: TripStop[];
 }
 
-// A route version never changes, so its id identifies its geometry.
-const getGeometry = lruMemoize(
-  (version: RouteVersion) => buildRouteGeometry(version),
-  {
-    maxSize: 4,
-    equalityCheck: (first: RouteVersion, second: RouteVersion) =>
-      first.id === second.id,
-  },
-);
+// A route version keeps its identity across refetches and queued writes.
+const getGeometry = weakMapMemoize(buildRouteGeometry);
 
 export function buildTripRoute(
   version: RouteVersion,
