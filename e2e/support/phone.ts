@@ -52,6 +52,28 @@ export class Phone {
     );
   }
 
+  /** Presses the button whose label is the text of `key`. */
+  async pressKey(key: string, values?: object): Promise<void> {
+    await this.getButton(await this.translateKey(key, values))
+      .last()
+      .click();
+  }
+
+  async selectKey(key: string): Promise<void> {
+    const name = await this.translateKey(key);
+    await this.page.getByRole('radio', { name }).first().click();
+  }
+
+  async fillKey(key: string, text: string): Promise<void> {
+    await this.getField(await this.translateKey(key)).fill(text);
+  }
+
+  async waitForKey(key: string, values?: object): Promise<void> {
+    await this.getText(await this.translateKey(key, values))
+      .first()
+      .waitFor();
+  }
+
   /** Matches a string exactly. Screens under the top one are ignored. */
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });

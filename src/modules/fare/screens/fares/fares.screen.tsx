@@ -15,6 +15,7 @@ import {
   SPACING,
   useFormatters,
 } from '../../../../shared';
+import { DuesBanner } from '../../../dues';
 import { AddFareSheet } from '../../components/add-fare/add-fare-sheet.component';
 import { FareRow } from '../../components/fare-row.component';
 import { FareSummaryCard } from '../../components/fare-summary-card.component';
@@ -37,7 +38,9 @@ export function FaresScreen(): ReactElement {
         caption={t('tripFareCount', { count: summary.count })}
         summary={summary}
       />
-      {summary.pendingCount > 0 && (
+      {summary.pendingCount === 0 ? (
+        <DuesBanner />
+      ) : (
         <Banner
           icon="wallet"
           text={t('pendingBanner', { count: summary.pendingCount })}
