@@ -36,6 +36,14 @@ test('profile and staff card', async ({ phone, server }) => {
   await phone.saveScreenshot('staff-card-offline');
 });
 
+test('profile offline', async ({ phone, dispatcherApi }) => {
+  await planShift(dispatcherApi);
+  await phone.signIn(DRIVER_STAFF_ID);
+  await phone.setAirplaneMode(true);
+  await phone.openTab(await phone.translateKey('profile:title'));
+  await phone.saveScreenshot('profile-offline');
+});
+
 test('new profile and settings', async ({ phone, dispatcherApi }) => {
   await dispatcherApi.post('/drivers', { body: { ...logins.driver, password: logins.password } });
   await openProfile(phone);

@@ -47,6 +47,23 @@ test('check 8: the average rating appears with the fifth rating', async ({
   await expect(phone.getButton(/^Average rating/)).toContainText('4.2');
 });
 
+test('a past shift opens its trips and its summary', async ({
+  phone,
+  server,
+}) => {
+  const { shift, driverApi } = await startFirstTrip(server);
+  await driverApi.post('/shifts/{shift_id}/end', {
+    path: { shift_id: shift.id },
+    body: { localId: 'end-shift' },
+  });
+  await openProfile(phone);
+
+  await phone.getButton(/min · 1 trip/).click();
+  await phone.getButton('Summary').click();
+
+  await expect(phone.getText('Cash to hand in')).toBeVisible();
+});
+
 test('check 9: the staff QR changes within 60 s and an old one is refused after 120 s', async ({
   phone,
   server,

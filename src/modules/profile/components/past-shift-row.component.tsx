@@ -19,10 +19,17 @@ export function PastShiftRow({ shift }: { shift: PastShift }): ReactElement {
   const navigation = useAppNavigation();
   const { actualStart, actualEnd, plannedStart, onTimePercent } = shift;
   const percent = onTimePercent === null ? null : Math.round(onTimePercent);
+  const year = format.toAgencyTime(plannedStart).year();
+  const date = format.formatShortDate(plannedStart);
+  // The short forms keep the title on one line of a narrow phone.
+  const title =
+    year === format.toAgencyTime().year()
+      ? `${format.formatWeekday(plannedStart)} ${date}`
+      : `${format.formatWeekday(plannedStart, 'short')} ${date} ${year}`;
   return (
     <ListRow
       leading={<RouteBadge route={shift.route} />}
-      title={format.formatDate(plannedStart)}
+      title={title}
       subtitle={
         actualStart && actualEnd
           ? format.joinParts(

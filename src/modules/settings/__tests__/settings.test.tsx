@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import { buildUser } from '../../../../dev/testing/factories';
 import {
@@ -75,7 +81,9 @@ it('returns to sign-in after a confirmed sign-out', async () => {
 
   fireEvent.press(within(dialog).getByRole('button', { name: 'Sign out' }));
 
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' }),
+  ).toBeOnTheScreen();
 });
 
 it('opens the system settings for a denied permission', async () => {
