@@ -90,9 +90,12 @@ _SELECT_ROUTES = (
         Route.name,
         Route.name_ar,
         Route.color,
+        RouteVersion.length_m,
+        RouteVersion.run_time_sec,
         _LAST_STOP.c.name.label("destination_name"),
         _LAST_STOP.c.name_ar.label("destination_name_ar"),
     )
+    .select_from(Route)
     .join(Route.current_version)
     .join(_LAST_STOP, true())
     .order_by(Route.code, Route.name)

@@ -36,6 +36,8 @@ class BoardVehicle(ApiModel):
 
 
 class BoardRoute(RouteLabel):
+    length_m: float
+    run_time_sec: int
     destination_name: str
     destination_name_ar: str | None
 

@@ -1,0 +1,130 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Column,
+  EmptyState,
+  FilterChips,
+  IconButton,
+  NoResults,
+  QueryView,
+  Screen,
+  ScrollContent,
+  SearchField,
+  SPACING,
+} from '../../../../shared';
+import { NotificationBell } from '../../../notification';
+import { FlaggedShifts } from '../../components/flagged-shifts.component';
+import { FleetMap } from '../../components/map/fleet-map.component';
+import { SetupGuide } from '../../components/setup-guide.component';
+import { SummaryCard } from '../../components/summary-card.component';
+import type { Board } from '../../hooks/board.hook';
+import { BoardList } from './board-list.component';
+import { useBoardViewModel } from './board.view-model';
+
+export function BoardScreen(): ReactElement {
+  const { t } = useTranslation(['board', 'common']);
+  const model = useBoardViewModel();
+  const { query, isSearching } = model;
+
+  function renderHeader({ entries, flaggedShifts }: Board): ReactElement {
+    if (isSearching) {
+      return (
+        <View style={styles.search}>
+          <SearchField
+            autoFocus
+            placeholder={t('searchHint')}
+            onSearch={model.setSearchText}
+          />
+        </View>
+      );
+    }
+    return (
+      <Column gap={SPACING.xs}>
+        <Column>
+          <SummaryCard {...model.summary} />
+          <FlaggedShifts shifts={flaggedShifts} />
+          <FleetMap
+            entries={entries}
+            onExpand={model.openMap}
+            onBusPress={model.openVehicle}
+          />
+        </Column>
+        {entries.length > 0 && (
+          <FilterChips
+            options={model.filterOptions}
+            value={model.filter}
+            onChange={model.setFilter}
+          />
+        )}
+      </Column>
+    );
+  }
+
+  function renderEmptyState({ entries }: Board): ReactElement {
+    if (isSearching) {
+      return <NoResults />;
+    }
+    return entries.length > 0 ? (
+      <EmptyState
+        icon="checkmark-circle-outline"
+        tone="success"
+        title={t('allClear.title')}
+        message={t('allClear.message')}
+      />
+    ) : (
+      <EmptyState
+        icon="bus-outline"
+        title={t('noBuses.title')}
+        message={t('noBuses.message')}
+        action={{
+          label: t('setup.hasShift.action'),
+          icon: 'add',
+          onPress: model.openPlanner,
+        }}
+      />
+    );
+  }
+
+  const canSearch = isSearching || Boolean(query.data?.entries.length);
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={model.subtitle}
+      actions={
+        <>
+          {canSearch && (
+            <IconButton
+              icon={isSearching ? 'close' : 'search-outline'}
+              label={
+                isSearching ? t('closeSearch') : t('common:actions.search')
+              }
+              onPress={model.toggleSearch}
+            />
+          )}
+          <NotificationBell />
+        </>
+      }
+    >
+      <QueryView query={query} skeletonCardHeight={280}>
+        {board =>
+          board.setup.hasShift ? (
+            <BoardList
+              items={model.items}
+              header={renderHeader(board)}
+              empty={renderEmptyState(board)}
+              onRefresh={query.refetch}
+            />
+          ) : (
+            <ScrollContent onRefresh={query.refetch}>
+              <SetupGuide setup={board.setup} />
+            </ScrollContent>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { marginBottom: SPACING.sm } });
