@@ -1,5 +1,6 @@
 """Assembly of the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -67,4 +68,7 @@ def bind_api(api: FastAPI, context: AppContext, *, runs_jobs: bool = True) -> AS
 
 def create_app() -> ASGIApp:
     """The application factory of `wardiya serve`."""
-    return RequireTlsMiddleware(bind_api(create_api(), create_context(Settings())))
+    app = RequireTlsMiddleware(bind_api(create_api(), create_context(Settings())))
+    # A full collection stalls every socket. This exempts the objects that live until exit.
+    gc.freeze()
+    return app

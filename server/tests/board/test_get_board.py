@@ -7,6 +7,7 @@ from tests.support.tracking import build_position
 from wardiya.core.clock import get_now
 from wardiya.shifts.models import ShiftStatus
 from wardiya.trips.models import TripStatus
+from wardiya.workflows.board_schemas import BoardSnapshot
 
 
 @pytest.fixture
@@ -106,6 +107,16 @@ async def test_setup_names_what_is_missing(fetch_board, factory):
         "hasDriver": False,
         "hasShift": False,
     }
+
+
+async def test_response_has_exactly_the_fields_of_its_schema(fetch_board, factory):
+    await factory.create_running_trip(is_flagged=True)
+
+    board = await fetch_board()
+
+    expected_board = BoardSnapshot.model_validate(board).model_dump(mode="json")
+    for key in ("vehicles", "routes", "flaggedShifts"):
+        assert board[key][0].keys() == expected_board[key][0].keys()
 
 
 async def test_driver_is_denied(driver_client):

@@ -1,10 +1,25 @@
-"""The state of the whole fleet, in a fixed number of queries."""
+"""The state of the whole fleet, in one query."""
 
 from datetime import timedelta
+from typing import Any
 
-from sqlalchemy import bindparam, case, exists, select, true
+from pydantic.alias_generators import to_camel
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Subquery,
+    Text,
+    bindparam,
+    case,
+    cast,
+    exists,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from wardiya.core.clock import get_now
 from wardiya.core.rules import START_WINDOW_MINUTES
@@ -16,18 +31,32 @@ from wardiya.trips.models import Trip, TripStatus
 from wardiya.trips.queries import TRIP_LOAD
 from wardiya.users.models import Role, User
 from wardiya.vehicles.models import Vehicle
-from wardiya.workflows.board_schemas import BoardSnapshot
 
 FLAGGED_SHIFT_MAX_AGE = timedelta(hours=48)
 MAX_FLAGGED_SHIFT_COUNT = 50
 
-_IS_TRIP_OPEN = Trip.status.in_([TripStatus.RUNNING, TripStatus.SCHEDULED])
+_ShiftTrip = aliased(Trip)
+_SHIFT_TRIP_ID = (
+    select(_ShiftTrip.id).where(_ShiftTrip.shift_id == Shift.id).limit(1).correlate(Shift)
+)
+_CURRENT_TRIP_ID = func.coalesce(
+    _SHIFT_TRIP_ID.where(_ShiftTrip.status.in_([TripStatus.RUNNING, TripStatus.SCHEDULED]))
+    .order_by(_ShiftTrip.seq)
+    .scalar_subquery(),
+    _SHIFT_TRIP_ID.order_by(_ShiftTrip.seq.desc()).scalar_subquery(),
+)
+# LIMIT keeps the planner from hashing the whole history of trips.
 _CURRENT_TRIP = (
-    select(Trip.id)
-    .where(Trip.shift_id == Shift.id)
-    .order_by(case((_IS_TRIP_OPEN, Trip.seq)).nulls_last(), Trip.seq.desc())
+    select(
+        Trip.route_id,
+        Trip.id.label("trip_id"),
+        Trip.status.label("trip_status"),
+        Trip.planned_start.label("trip_planned_start"),
+        Trip.delay_sec,
+        TRIP_LOAD.label("load"),
+    )
+    .where(Trip.id == _CURRENT_TRIP_ID)
     .limit(1)
-    .correlate(Shift)
     .lateral()
 )
 _OPEN_REPORTS = (
@@ -47,18 +76,13 @@ _SELECT_VEHICLES = (
         Vehicle.fleet_no,
         Vehicle.plate,
         Vehicle.capacity,
-        Trip.route_id,
-        Trip.id.label("trip_id"),
-        Trip.status.label("trip_status"),
-        Trip.planned_start.label("trip_planned_start"),
-        Trip.delay_sec,
-        TRIP_LOAD.label("load"),
+        *_CURRENT_TRIP.c,
         LatestPosition.lat,
         LatestPosition.lng,
         LatestPosition.recorded_at,
-        case((LatestPosition.trip_id == Trip.id, LatestPosition.route_distance_m)).label(
-            "route_distance_m"
-        ),
+        case(
+            (LatestPosition.trip_id == _CURRENT_TRIP.c.trip_id, LatestPosition.route_distance_m)
+        ).label("route_distance_m"),
         _OPEN_REPORTS.c.id.label("report_id"),
         _OPEN_REPORTS.c.category.label("report_category"),
         _OPEN_REPORTS.c.created_at.label("reported_at"),
@@ -67,7 +91,6 @@ _SELECT_VEHICLES = (
     .join(Shift.driver)
     .join(Shift.vehicle)
     .join(_CURRENT_TRIP, true())
-    .join(Trip, Trip.id == _CURRENT_TRIP.c.id)
     .outerjoin(LatestPosition, LatestPosition.shift_id == Shift.id)
     .outerjoin(_OPEN_REPORTS, _OPEN_REPORTS.c.shift_id == Shift.id)
     .where(
@@ -123,21 +146,37 @@ _SELECT_SETUP = select(
 )
 
 
-async def fetch_board(session: AsyncSession) -> BoardSnapshot:
+def _label_in_camel_case(rows: FromClause) -> Subquery:
+    return select(*(column.label(to_camel(column.name)) for column in rows.c)).subquery()
+
+
+def _aggregate_json(rows: FromClause) -> ColumnElement[Any]:
+    array = select(func.array_agg(_label_in_camel_case(rows).table_valued())).scalar_subquery()
+    return func.coalesce(func.to_json(array), func.json_build_array())
+
+
+_VEHICLES = _SELECT_VEHICLES.cte("board_vehicles")
+_ROUTES = _SELECT_ROUTES.where(Route.id.in_(select(_VEHICLES.c.route_id))).subquery()
+_SETUP = _label_in_camel_case(_SELECT_SETUP.subquery())
+_SNAPSHOT = select(
+    _aggregate_json(_VEHICLES).label("vehicles"),
+    _aggregate_json(_ROUTES).label("routes"),
+    _aggregate_json(_SELECT_FLAGGED_SHIFTS.subquery()).label("flaggedShifts"),
+    _SETUP.table_valued().label("setup"),
+).subquery()
+_SELECT_SNAPSHOT_JSON = select(cast(func.to_json(_SNAPSHOT.table_valued()), Text))
+
+
+async def fetch_board_json(session: AsyncSession) -> str:
+    """Return a BoardSnapshot.
+
+    PostgreSQL encodes it, because building a model per bus would block the event loop that also
+    serves the position updates.
+    """
     now = get_now()
+    parameters = {
+        "due_by": now + timedelta(minutes=START_WINDOW_MINUTES),
+        "planned_since": now - FLAGGED_SHIFT_MAX_AGE,
+    }
     connection = await session.connection()
-    due_by = now + timedelta(minutes=START_WINDOW_MINUTES)
-    vehicles = (await connection.execute(_SELECT_VEHICLES, {"due_by": due_by})).all()
-    route_ids = {vehicle.route_id for vehicle in vehicles}
-    routes = await connection.execute(_SELECT_ROUTES.where(Route.id.in_(route_ids)))
-    flagged_shifts = await connection.execute(
-        _SELECT_FLAGGED_SHIFTS, {"planned_since": now - FLAGGED_SHIFT_MAX_AGE}
-    )
-    return BoardSnapshot.model_validate(
-        {
-            "vehicles": [vehicle._asdict() for vehicle in vehicles],
-            "routes": routes.all(),
-            "flagged_shifts": flagged_shifts.all(),
-            "setup": (await connection.execute(_SELECT_SETUP)).one(),
-        }
-    )
+    return (await connection.scalars(_SELECT_SNAPSHOT_JSON, parameters)).one()
