@@ -47,7 +47,7 @@ export function FlaggedShifts({
               )}
               onPress={() => {
                 setIsOpen(false);
-                navigation.navigate('ShiftDetail', { shiftId: shift.shiftId });
+                navigation.navigate('PlannedShift', { shiftId: shift.shiftId });
               }}
             />
           ))}

@@ -104,6 +104,7 @@ export const ar: ArabicTranslations<typeof en> = {
     lastSeen: 'آخر ظهور',
     message: 'إرسال رسالة',
     trip: 'الرحلة {{seq}} من {{total}}',
+    reassign: 'إعادة التعيين أو الإلغاء',
     allTrips: 'كل الرحلات',
     planned: 'المخطط {{time}}',
     arrived: 'وصلت',

@@ -85,6 +85,7 @@ export const en = {
     lastSeen: 'Last seen',
     message: 'Send a message',
     trip: 'Trip {{seq}} of {{total}}',
+    reassign: 'Reassign or cancel',
     allTrips: 'All trips',
     planned: 'Planned {{time}}',
     arrived: 'Arrived',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Banner,
+  Button,
   Card,
   Icon,
   ListGroup,
@@ -87,6 +88,22 @@ export function BoardVehicleScreen(): ReactElement {
   const model = useBoardVehicleViewModel();
   const { query, entry, trip, version } = model;
   const shift = query.data;
+
+  function renderFooter(): ReactElement | null {
+    if (shift?.status === 'assigned') {
+      return (
+        <Button
+          variant="tinted"
+          label={t('vehicle.reassign')}
+          onPress={model.openPlan}
+        />
+      );
+    }
+    return shift?.status === 'active' ? (
+      <ActiveShiftActions shiftId={shift.id} />
+    ) : null;
+  }
+
   return (
     <Screen
       title={shift ? text.getBusName(shift.vehicle) : t('vehicle.title')}
@@ -98,9 +115,7 @@ export function BoardVehicleScreen(): ReactElement {
           shift && <ShiftStatusChip status={shift.status} />
         )
       }
-      footer={
-        shift?.status === 'active' && <ActiveShiftActions shiftId={shift.id} />
-      }
+      footer={renderFooter()}
     >
       <QueryView query={query} skeletonCardHeight={200}>
         {({ driver, trips, plannedStart, plannedEnd }) => (
