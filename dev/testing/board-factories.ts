@@ -70,7 +70,7 @@ export function buildBoardSnapshot(
   return {
     vehicles,
     routes: [BOARD_ROUTE],
-    flaggedShifts: [],
+    flaggedShiftCount: 0,
     setup: {
       hasRoute: true,
       hasVehicle: true,

@@ -37,7 +37,7 @@ test('board in service', async ({ server, phone }) => {
   await pressButton(phone, 'actions.back');
 
   await pressButton(phone, 'board:map.expand');
-  await phone.getButton(/1733.*:/).click();
+  await phone.getButton(/\d{4}: /).last().dispatchEvent('click');
   await phone.saveScreenshot('board-map');
   await pressButton(phone, 'actions.back');
 
@@ -68,6 +68,6 @@ test('board with a flagged shift', async ({ server, dispatcherApi, phone }) => {
   await driverApi.post('/fares', { body: { localId: 'fare', tripId: trip.id, method: 'cash', amount: '5.00' } });
   await phone.signIn(DISPATCHER_STAFF_ID);
 
-  await phone.getButton(await phone.translateKey('board:flagged.title', { count: 1 })).click();
+  await phone.getButton(await phone.translateKey('board:flagged', { count: 1 })).waitFor();
   await phone.saveScreenshot('board-flagged');
 });

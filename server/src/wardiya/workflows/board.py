@@ -32,9 +32,6 @@ from wardiya.trips.queries import TRIP_LOAD
 from wardiya.users.models import Role, User
 from wardiya.vehicles.models import Vehicle
 
-FLAGGED_SHIFT_MAX_AGE = timedelta(hours=48)
-MAX_FLAGGED_SHIFT_COUNT = 50
-
 _ShiftTrip = aliased(Trip)
 _SHIFT_TRIP_ID = (
     select(_ShiftTrip.id).where(_ShiftTrip.shift_id == Shift.id).limit(1).correlate(Shift)
@@ -124,19 +121,6 @@ _SELECT_ROUTES = (
     .order_by(Route.code, Route.name)
 )
 
-_SELECT_FLAGGED_SHIFTS = (
-    select(
-        Shift.id.label("shift_id"),
-        User.name.label("driver_name"),
-        Vehicle.fleet_no,
-        Shift.planned_start,
-    )
-    .join(Shift.driver)
-    .join(Shift.vehicle)
-    .where(Shift.is_flagged, Shift.planned_start >= bindparam("planned_since"))
-    .order_by(Shift.planned_start.desc())
-    .limit(MAX_FLAGGED_SHIFT_COUNT)
-)
 
 _SELECT_SETUP = select(
     exists().where(Route.archived_at.is_(None)).label("has_route"),
@@ -161,7 +145,7 @@ _SETUP = _label_in_camel_case(_SELECT_SETUP.subquery())
 _SNAPSHOT = select(
     _aggregate_json(_VEHICLES).label("vehicles"),
     _aggregate_json(_ROUTES).label("routes"),
-    _aggregate_json(_SELECT_FLAGGED_SHIFTS.subquery()).label("flaggedShifts"),
+    select(func.count()).where(Shift.is_flagged).label("flaggedShiftCount"),
     _SETUP.table_valued().label("setup"),
 ).subquery()
 _SELECT_SNAPSHOT_JSON = select(cast(func.to_json(_SNAPSHOT.table_valued()), Text))
@@ -173,10 +157,6 @@ async def fetch_board_json(session: AsyncSession) -> str:
     PostgreSQL encodes it, because building a model per bus would block the event loop that also
     serves the position updates.
     """
-    now = get_now()
-    parameters = {
-        "due_by": now + timedelta(minutes=START_WINDOW_MINUTES),
-        "planned_since": now - FLAGGED_SHIFT_MAX_AGE,
-    }
+    parameters = {"due_by": get_now() + timedelta(minutes=START_WINDOW_MINUTES)}
     connection = await session.connection()
     return (await connection.scalars(_SELECT_SNAPSHOT_JSON, parameters)).one()

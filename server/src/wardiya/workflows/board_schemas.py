@@ -42,13 +42,6 @@ class BoardRoute(RouteLabel):
     destination_name_ar: str | None
 
 
-class FlaggedShift(ApiModel):
-    shift_id: UUID
-    driver_name: str
-    fleet_no: str
-    planned_start: datetime
-
-
 class SetupProgress(ApiModel):
     has_route: bool
     has_vehicle: bool
@@ -59,5 +52,5 @@ class SetupProgress(ApiModel):
 class BoardSnapshot(ApiModel):
     vehicles: list[BoardVehicle]
     routes: list[BoardRoute]
-    flagged_shifts: list[FlaggedShift]
+    flagged_shift_count: int
     setup: SetupProgress

@@ -62,16 +62,12 @@ export const ar: ArabicTranslations<typeof en> = {
     title: 'لا حافلات في الخدمة',
     message: 'تظهر الحافلة هنا قبيل بدء ورديتها.',
   },
-  flagged: {
-    title_zero: 'لا ورديات تحتاج مراجعة',
-    title_one: 'وردية واحدة تحتاج مراجعة',
-    title_two: 'ورديتان تحتاجان مراجعة',
-    title_few: '{{count}} ورديات تحتاج مراجعة',
-    title_many: '{{count}} وردية تحتاج مراجعة',
-    title_other: '{{count}} وردية تحتاج مراجعة',
-    message:
-      'واصل السائق العمل دون اتصال بعد إلغاء الوردية أو إنهائها أو اعتبارها فائتة. حُفظت رحلاته وأجوره.',
-  },
+  flagged_zero: 'لا ورديات تحتاج مراجعة',
+  flagged_one: 'وردية واحدة تحتاج مراجعة',
+  flagged_two: 'ورديتان تحتاجان مراجعة',
+  flagged_few: '{{count}} ورديات تحتاج مراجعة',
+  flagged_many: '{{count}} وردية تحتاج مراجعة',
+  flagged_other: '{{count}} وردية تحتاج مراجعة',
   map: {
     title: 'الخريطة المباشرة',
     label: 'خريطة الحافلات',

@@ -51,12 +51,8 @@ export const en = {
     title: 'No buses in service',
     message: 'A bus appears here shortly before its shift starts.',
   },
-  flagged: {
-    title_one: '{{count}} flagged shift',
-    title_other: '{{count}} flagged shifts',
-    message:
-      'The driver kept working offline after the shift was cancelled, ended or marked missed. Their trips and fares were saved.',
-  },
+  flagged_one: '{{count}} flagged shift to review',
+  flagged_other: '{{count}} flagged shifts to review',
   map: {
     title: 'Live map',
     label: 'Map of the buses',

@@ -37,7 +37,7 @@ const MAX_LINE_COUNT = 12;
 const INITIAL_ZOOM = 13;
 const CLUSTER_ZOOM_STEP = 2;
 const CAMERA_DURATION_MS = 300;
-const FIT_MARGIN_PT = 24;
+const FIT_MARGIN_PT = 20;
 
 interface FleetMapProps {
   entries: BoardEntry[];
@@ -147,7 +147,7 @@ export function FleetMap({
 const useStyles = createStyles(({ colors }) => ({
   full: { flex: 1 },
   card: {
-    height: 200,
+    height: 220,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: RADIUS.card,

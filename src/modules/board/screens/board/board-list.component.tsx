@@ -56,5 +56,5 @@ export function BoardList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.gutter },
-  header: { marginBottom: SPACING.xs },
+  header: { marginBottom: SPACING.sm },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
+  Banner,
   Column,
   EmptyState,
   FilterChips,
@@ -15,7 +15,6 @@ import {
   SPACING,
 } from '../../../../shared';
 import { NotificationBell } from '../../../notification';
-import { FlaggedShifts } from '../../components/flagged-shifts.component';
 import { FleetMap } from '../../components/map/fleet-map.component';
 import { SetupGuide } from '../../components/setup-guide.component';
 import { SummaryCard } from '../../components/summary-card.component';
@@ -28,25 +27,29 @@ export function BoardScreen(): ReactElement {
   const model = useBoardViewModel();
   const { query, isSearching } = model;
 
-  function renderHeader({ entries, flaggedShifts }: Board): ReactElement {
+  function renderHeader({ entries, flaggedShiftCount }: Board): ReactElement {
     if (isSearching) {
       return (
-        <View style={styles.search}>
-          <SearchField
-            autoFocus
-            placeholder={t('searchHint')}
-            onSearch={model.setSearchText}
-          />
-        </View>
+        <SearchField
+          autoFocus
+          placeholder={t('searchHint')}
+          onSearch={model.setSearchText}
+        />
       );
     }
     return (
-      <Column gap={SPACING.xs}>
+      <Column gap={SPACING.sm}>
         <Column>
           <SummaryCard {...model.summary} />
-          <FlaggedShifts shifts={flaggedShifts} />
+          {flaggedShiftCount > 0 && (
+            <Banner
+              icon="flag-outline"
+              text={t('flagged', { count: flaggedShiftCount })}
+              onPress={model.openFlaggedShifts}
+            />
+          )}
           <FleetMap
-            entries={entries}
+            entries={model.mapEntries}
             onExpand={model.openMap}
             onBusPress={model.openVehicle}
           />
@@ -126,5 +129,3 @@ export function BoardScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { marginBottom: SPACING.sm } });

@@ -66,11 +66,16 @@ export function useBoardViewModel() {
     filter,
     filterOptions,
     items: listItems(),
+    mapEntries:
+      filter === 'attention' && attentionEntries.length > 0
+        ? attentionEntries
+        : entries,
     subtitle: getSubtitle(),
     isSearching: searchText !== null,
     setFilter: (value: BoardFilter) => setChosenFilter(value),
     setSearchText,
     toggleSearch: () => setSearchText(searchText === null ? '' : null),
+    openFlaggedShifts: () => navigation.navigate('FlaggedShifts'),
     openPlanner: () => navigation.navigate('ShiftPlanner'),
     openMap: useCallback(() => navigation.navigate('FleetMap'), [navigation]),
     openVehicle: useCallback(
