@@ -71,4 +71,7 @@ def create_app() -> ASGIApp:
     app = RequireTlsMiddleware(bind_api(create_api(), create_context(Settings())))
     # A full collection stalls every socket. This exempts the objects that live until exit.
     gc.freeze()
+    # A broadcast allocates tens of thousands of short-lived objects. With the default threshold
+    # of 700 they reach the oldest generation and cause a full collection every few broadcasts.
+    gc.set_threshold(100_000)
     return app
