@@ -3,10 +3,10 @@ import { test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { DISPATCHER_STAFF_ID, DRIVER_STAFF_ID, planShift } from '../support/scenarios';
 
-/** Presses the last button whose name contains the text of `key`: a sheet's, when one is open. */
-async function pressButton(phone: Phone, key: string): Promise<void> {
+/** A row's name also has its subtitle, which `pressKey` would not match. */
+async function pressRow(phone: Phone, key: string): Promise<void> {
   const name = await phone.translateKey(key);
-  await phone.page.getByRole('button', { name }).last().click();
+  await phone.page.getByRole('button', { name }).click();
 }
 
 async function openProfile(phone: Phone): Promise<void> {
@@ -20,17 +20,17 @@ test('profile and staff card', async ({ phone, server }) => {
   await openProfile(phone);
   await phone.saveScreenshot('profile');
 
-  await pressButton(phone, 'profile:history.seeAll');
+  await phone.pressKey('profile:history.seeAll');
   await phone.saveScreenshot('profile-shift-history');
-  await pressButton(phone, 'actions.back');
+  await phone.pressKey('actions.back');
 
-  await pressButton(phone, 'profile:explanation.link');
+  await phone.pressKey('profile:explanation.link');
   await phone.saveScreenshot('profile-explanation');
-  await pressButton(phone, 'profile:explanation.seeRatings');
+  await phone.pressKey('profile:explanation.seeRatings');
   await phone.saveScreenshot('profile-ratings');
-  await pressButton(phone, 'actions.back');
+  await phone.pressKey('actions.back');
 
-  await pressButton(phone, 'profile:showCard');
+  await phone.pressKey('profile:showCard');
   await phone.saveScreenshot('staff-card');
   await phone.setAirplaneMode(true);
   await phone.saveScreenshot('staff-card-offline');
@@ -50,20 +50,20 @@ test('new profile and settings', async ({ phone, dispatcherApi }) => {
   await phone.saveScreenshot('profile-empty');
 
   await phone.setPermission('notifications', 'denied');
-  await pressButton(phone, 'settings:title');
+  await phone.pressKey('settings:title');
   await phone.saveScreenshot('settings');
 
-  await pressButton(phone, 'settings:password.title');
-  await pressButton(phone, 'settings:password.submit');
+  await phone.pressKey('settings:password.title');
+  await phone.pressKey('settings:password.submit');
   await phone.saveScreenshot('settings-password-errors');
-  await pressButton(phone, 'actions.back');
+  await phone.pressKey('actions.back');
 
-  await pressButton(phone, 'settings:ownDeletion.action');
+  await pressRow(phone, 'settings:ownDeletion.action');
   await phone.saveScreenshot('settings-deletion-confirmation');
-  await pressButton(phone, 'settings:ownDeletion.confirm');
+  await phone.pressKey('settings:ownDeletion.confirm');
   await phone.saveScreenshot('settings-deletion-received');
 
-  await pressButton(phone, 'settings:signOut.action');
+  await phone.pressKey('settings:signOut.action');
   await phone.saveScreenshot('settings-sign-out');
 });
 
@@ -74,17 +74,17 @@ test('manage and deletion requests', async ({ phone, server, dispatcherApi }) =>
   await phone.openTab(await phone.translateKey('settings:manage.title'));
   await phone.saveScreenshot('manage');
 
-  await pressButton(phone, 'settings:deletion.listTitle');
+  await pressRow(phone, 'settings:deletion.listTitle');
   await phone.saveScreenshot('deletion-requests');
 
   await phone.getButton(new RegExp(logins.driver.name)).click();
   await phone.saveScreenshot('deletion-request');
 
-  await pressButton(phone, 'settings:deletion.complete');
+  await phone.pressKey('settings:deletion.complete');
   await phone.saveScreenshot('deletion-request-confirmation');
-  await pressButton(phone, 'settings:deletion.confirm');
+  await phone.pressKey('settings:deletion.confirm');
   await phone.saveScreenshot('deletion-request-done');
 
-  await pressButton(phone, 'settings:deletion.backToList');
+  await phone.pressKey('settings:deletion.backToList');
   await phone.saveScreenshot('deletion-requests-empty');
 });
