@@ -6,16 +6,18 @@ import { useServices } from '../../../core';
 import type { Coordinate, MapCamera } from '../../../platform';
 import {
   AppText,
-  Column,
   createStyles,
   IconButton,
   RADIUS,
+  Row,
   SPACING,
   useTheme,
 } from '../../../shared';
 import { useEditorCamera } from '../hooks/editor-camera.hook';
+import type { LayoutError } from '../hooks/route-preview.hook';
 import {
   addWaypoint,
+  areStopsCrowded,
   moveWaypoint,
   removeWaypoint,
   updateStop,
@@ -28,7 +30,9 @@ const DUBAI_CAMERA: MapCamera = {
   zoom: 13,
 };
 const COMPACT_HEIGHT = 220;
-const HINT_PADDING = { top: 24, bottom: 0 };
+const MARKER_SPACING_PT = 30;
+const COMPACT_PADDING = { top: 24, bottom: 0 };
+const LARGE_PADDING = { top: 24, bottom: 48 };
 
 interface EditorMapProps {
   stops: DraftStop[];
@@ -37,7 +41,7 @@ interface EditorMapProps {
   isDashed: boolean;
   /** A long press adds a waypoint instead of a stop. */
   isShaping: boolean;
-  invalidStopIndex?: number;
+  layoutError?: LayoutError;
   onShapingChange(isShaping: boolean): void;
   onStopsChange(stops: DraftStop[]): void;
   onAddStop(coordinate: Coordinate): void;
@@ -50,7 +54,7 @@ export function EditorMap({
   color,
   isDashed,
   isShaping,
-  invalidStopIndex,
+  layoutError,
   onShapingChange,
   onStopsChange,
   onAddStop,
@@ -62,7 +66,17 @@ export function EditorMap({
   const { haptics, map } = useServices().adapters;
   const largeHeight = useWindowDimensions().height * 0.52;
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const camera = useEditorCamera(stops, line);
+  const camera = useEditorCamera(
+    stops,
+    line,
+    layoutError?.field === 'lat' ? layoutError.stopIndex : undefined,
+  );
+  const isLarge = isEnlarged || isShaping;
+  const isCrowded = areStopsCrowded(
+    stops,
+    camera.zoom ?? Infinity,
+    MARKER_SPACING_PT,
+  );
 
   function handleLongPress(coordinate: Coordinate): void {
     haptics.trigger('selection');
@@ -72,6 +86,29 @@ export function EditorMap({
       onAddStop(coordinate);
     }
   }
+
+  const stopMarkers = stops.map((stop, index) => {
+    const hasError = index === layoutError?.stopIndex;
+    const isDot =
+      isCrowded && !hasError && index > 0 && index < stops.length - 1;
+    return (
+      <map.Marker
+        key={stop.key}
+        coordinate={stop}
+        zIndex={isDot ? 0 : stops.length - index}
+        appearanceKey={`${isDot ? 'dot' : index}/${hasError}/${scheme}`}
+        accessibilityLabel={t('map.stopMarker', { number: index + 1 })}
+        onPress={() => onPressStop(index)}
+        onDragEnd={point => onStopsChange(updateStop(stops, index, point))}
+      >
+        {isDot ? (
+          <View style={styles.dot} />
+        ) : (
+          <StopNumber isMarker number={index + 1} hasError={hasError} />
+        )}
+      </map.Marker>
+    );
+  });
 
   const waypointMarkers = stops.flatMap((stop, stopIndex) =>
     stop.waypoints.map((coordinate, waypointIndex) => (
@@ -97,20 +134,17 @@ export function EditorMap({
   return (
     <View
       onLayout={event => camera.setMapHeight(event.nativeEvent.layout.height)}
-      style={[
-        styles.frame,
-        { height: isEnlarged || isShaping ? largeHeight : COMPACT_HEIGHT },
-      ]}
+      style={[styles.frame, { height: isLarge ? largeHeight : COMPACT_HEIGHT }]}
     >
       <map.View
         ref={camera.mapRef}
         initialCamera={DUBAI_CAMERA}
         colorScheme={scheme}
         accessibilityLabel={t('map.label')}
-        padding={HINT_PADDING}
+        padding={isLarge ? LARGE_PADDING : COMPACT_PADDING}
         style={StyleSheet.absoluteFill}
         onReady={camera.markReady}
-        onViewportChange={camera.storeViewport}
+        onViewportChange={camera.setViewport}
         onLongPress={handleLongPress}
       >
         {line.length >= 2 && (
@@ -122,30 +156,17 @@ export function EditorMap({
           />
         )}
         {isShaping && waypointMarkers}
-        {stops.map((stop, index) => (
-          <map.Marker
-            key={stop.key}
-            coordinate={stop}
-            zIndex={stops.length - index}
-            appearanceKey={`${index}/${index === invalidStopIndex}/${scheme}`}
-            accessibilityLabel={t('map.stopMarker', { number: index + 1 })}
-            onPress={() => onPressStop(index)}
-            onDragEnd={point => onStopsChange(updateStop(stops, index, point))}
-          >
-            <StopNumber
-              isMarker
-              number={index + 1}
-              hasError={index === invalidStopIndex}
-            />
-          </map.Marker>
-        ))}
+        {stopMarkers}
       </map.View>
       <View style={styles.hint}>
         <AppText variant="chip">
           {t(isShaping ? 'map.lineHint' : 'map.stopsHint')}
         </AppText>
       </View>
-      <Column gap={SPACING.sm} style={styles.tools}>
+      <Row
+        gap={SPACING.sm}
+        style={isLarge ? styles.largeTools : styles.compactTools}
+      >
         {!isShaping && (
           <IconButton
             variant="floating"
@@ -154,7 +175,7 @@ export function EditorMap({
             onPress={() => setIsEnlarged(!isEnlarged)}
           />
         )}
-        {stops.length >= 2 && (isEnlarged || isShaping) && (
+        {stops.length >= 2 && isLarge && (
           <>
             <IconButton
               variant="floating"
@@ -170,7 +191,7 @@ export function EditorMap({
             />
           </>
         )}
-      </Column>
+      </Row>
     </View>
   );
 }
@@ -195,7 +216,16 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
-  tools: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
+  largeTools: { position: 'absolute', bottom: SPACING.sm, end: SPACING.sm },
+  dot: {
+    width: 11,
+    height: 11,
+    borderWidth: 2.5,
+    borderRadius: RADIUS.pill,
+    borderColor: colors.navy,
+    backgroundColor: colors.white,
+  },
+  compactTools: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
   waypoint: {
     width: 22,
     height: 22,

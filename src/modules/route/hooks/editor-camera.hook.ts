@@ -21,10 +21,14 @@ function isInViewport(
 }
 
 /** Shows the route when the map opens or resizes, and when a new stop is out of view. */
-export function useEditorCamera(stops: Coordinate[], line: Coordinate[]) {
+export function useEditorCamera(
+  stops: Coordinate[],
+  line: Coordinate[],
+  distantStopIndex?: number,
+) {
   const services = useServices();
   const mapRef = useRef<MapHandle>(null);
-  const viewportRef = useRef<MapViewport>(null);
+  const [viewport, setViewport] = useState<MapViewport>();
   const [isReady, setIsReady] = useState(false);
   const [mapHeight, setMapHeight] = useState(0);
   const { data: serviceArea } = useQuery({
@@ -33,7 +37,11 @@ export function useEditorCamera(stops: Coordinate[], line: Coordinate[]) {
   });
 
   function fitRoute(): void {
-    const points = stops.length > 0 ? [...stops, ...line] : serviceArea ?? [];
+    const routePoints =
+      distantStopIndex === undefined
+        ? [...stops, ...line]
+        : stops.filter((_, index) => index !== distantStopIndex);
+    const points = stops.length > 0 ? routePoints : serviceArea ?? [];
     if (stops[0] && stops.length === 1) {
       mapRef.current?.moveCamera({ center: stops[0], zoom: STREET_ZOOM }, 300);
     } else if (points.length > 0) {
@@ -44,12 +52,11 @@ export function useEditorCamera(stops: Coordinate[], line: Coordinate[]) {
   const fitWhenReady = useEffectEvent(() => isReady && fitRoute());
   useEffect(() => {
     fitWhenReady();
-  }, [isReady, mapHeight, serviceArea]);
+  }, [isReady, mapHeight, serviceArea, distantStopIndex]);
 
-  // Only a stop at new coordinates moves the camera, so that editing a zoomed-in part stays put.
+  // Only a stop at new coordinates moves the camera, so that a zoomed-in edit keeps its view.
   const previousStopsRef = useRef(stops);
-  useEffect(() => {
-    const viewport = viewportRef.current;
+  const revealNewStop = useEffectEvent(() => {
     const previousStops = previousStopsRef.current;
     previousStopsRef.current = stops;
     const hasHiddenNewStop = stops.some(
@@ -58,9 +65,12 @@ export function useEditorCamera(stops: Coordinate[], line: Coordinate[]) {
           ({ lat, lng }) => lat === stop.lat && lng === stop.lng,
         ) && !(viewport && isInViewport(stop, viewport)),
     );
-    if (hasHiddenNewStop) {
-      fitWhenReady();
+    if (hasHiddenNewStop && isReady) {
+      fitRoute();
     }
+  });
+  useEffect(() => {
+    revealNewStop();
   }, [stops]);
 
   return {
@@ -68,8 +78,7 @@ export function useEditorCamera(stops: Coordinate[], line: Coordinate[]) {
     fitRoute,
     markReady: () => setIsReady(true),
     setMapHeight,
-    storeViewport(viewport: MapViewport) {
-      viewportRef.current = viewport;
-    },
+    setViewport,
+    zoom: viewport?.zoom,
   };
 }

@@ -3,6 +3,8 @@ import { Geodesic } from 'geographiclib-geodesic';
 import type { Schemas } from '../../../core';
 import type { Coordinate } from '../../../platform';
 
+const METERS_PER_POINT_AT_ZOOM_0 = 156_543;
+
 /** A stop's `waypoints` shape the leg that leads to it. */
 export interface DraftStop extends Required<Schemas['StopCreate']> {
   key: string;
@@ -89,6 +91,24 @@ export function removeStop(stops: DraftStop[], index: number): DraftStop[] {
 
 function measureDistance(from: Coordinate, to: Coordinate): number {
   return Geodesic.WGS84.Inverse(from.lat, from.lng, to.lat, to.lng).s12 ?? 0;
+}
+
+/** Whether the typical distance between consecutive stops is less than `sizePt` at `zoom`. */
+export function areStopsCrowded(
+  stops: Coordinate[],
+  zoom: number,
+  sizePt: number,
+): boolean {
+  const gapsM = stops
+    .slice(1)
+    .map((stop, index) => measureDistance(stops[index] ?? stop, stop))
+    .sort((first, second) => first - second);
+  const medianGapM = gapsM[Math.floor(gapsM.length / 2)] ?? Infinity;
+  const latitudeScale = Math.cos(((stops[0]?.lat ?? 0) * Math.PI) / 180);
+  return (
+    medianGapM <
+    (sizePt * METERS_PER_POINT_AT_ZOOM_0 * latitudeScale) / 2 ** zoom
+  );
 }
 
 function spliceWaypoints(

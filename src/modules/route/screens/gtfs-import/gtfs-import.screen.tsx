@@ -99,11 +99,15 @@ export function GtfsImportScreen(): ReactElement {
               />
             )}
             empty={
-              <EmptyState
-                icon="cloud-upload-outline"
-                title={t('gtfs.introTitle')}
-                message={t('gtfs.introMessage', { limitMb: MAX_FEED_MB })}
-              />
+              gtfsImport || uploadingFile ? (
+                <></>
+              ) : (
+                <EmptyState
+                  icon="cloud-upload-outline"
+                  title={t('gtfs.introTitle')}
+                  message={t('gtfs.introMessage', { limitMb: MAX_FEED_MB })}
+                />
+              )
             }
           />
         )}

@@ -142,7 +142,7 @@ function RouteForm({ route }: { route?: Route }): ReactElement {
           color={model.color}
           isDashed={preview.isApproximate ?? true}
           isShaping={model.isShaping}
-          invalidStopIndex={preview.layoutError?.stopIndex}
+          layoutError={preview.layoutError}
           onShapingChange={model.setIsShaping}
           onStopsChange={model.setStops}
           onAddStop={stopEditor.openNewStop}
