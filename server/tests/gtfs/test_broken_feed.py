@@ -24,6 +24,7 @@ def get_error(source):
         ("stops", "Clinic", '"Clinic', "gtfs_unreadable_row", 3),
         ("stops", "C,Market", "A,Market", "gtfs_duplicate_value", 4),
         ("stops", "stop_lat", "latitude", "gtfs_missing_column", 1),
+        ("stops", ",", ";", "gtfs_wrong_separator", 1),
         ("routes", "Line,3", "Line,bus", "gtfs_invalid_value", 2),
         ("trips", "bus,back", "ferry,back", "gtfs_unknown_id", 3),
         ("stop_times", "08:03:00", "8.03", "gtfs_invalid_value", 3),

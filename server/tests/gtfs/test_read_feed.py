@@ -141,8 +141,9 @@ def test_feed_is_read_from_a_directory(tmp_path):
     assert get_offsets(parse_outbound_route(tmp_path)) == [0, 180, 600]
 
 
-def test_extended_bus_route_type_is_imported():
-    assert len(parse_feed(edit_feed("routes", "Line,3", "Line,704")).bus_lines) == 1
+@pytest.mark.parametrize("route_type", ["704", "11", "3.0"])
+def test_bus_route_type_is_imported(route_type):
+    assert len(parse_feed(edit_feed("routes", "Line,3", f"Line,{route_type}")).bus_lines) == 1
 
 
 @pytest.mark.parametrize(

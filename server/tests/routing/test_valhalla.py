@@ -88,6 +88,12 @@ def test_stop_far_from_any_road_gives_an_approximate_line(provider):
     assert build_route(provider, [build_stop(5, 100), build_stop(3000, 0)]).is_line_approximate
 
 
+def test_leg_without_a_road_path_leaves_the_other_legs_on_roads(provider):
+    stops = [build_stop(5, 100), build_stop(300, 495), build_stop(300, 2495)]
+
+    assert build_route(provider, stops).length_m == pytest.approx(2700, abs=15)
+
+
 def test_dubai_street_is_named(settings, transit_data_directory, tmp_path):
     provider = build_tile_provider(
         settings, transit_data_directory / "dubai/marina-jlt.osm", tmp_path

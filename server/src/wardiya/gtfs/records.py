@@ -76,7 +76,7 @@ def read_routes(reader: TableReader, arabic_names: ArabicNames) -> dict[str, Fee
         "route_long_name": values.parse_text,
         "route_color": values.parse_color,
     }
-    parsers = {"route_id": values.parse_id, "route_type": int, **optional}
+    parsers = {"route_id": values.parse_id, "route_type": values.parse_integer, **optional}
     routes: dict[str, FeedRoute] = {}
     for route_id, route_type, agency_id, short_name, long_name, color in reader.read_rows(
         "routes.txt", parsers, optional

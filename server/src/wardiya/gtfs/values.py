@@ -19,14 +19,19 @@ def parse_id(text: str) -> str:
     return text
 
 
+def parse_integer(text: str) -> int:
+    """Data frame libraries export a whole number as `3.0`."""
+    return int(text.removesuffix(".0"))
+
+
 def parse_sequence(text: str) -> int:
-    if not 0 <= (sequence := int(text)) < 2**31:
+    if not 0 <= (sequence := parse_integer(text)) < 2**31:
         raise ValueError(f"sequence={sequence} is out of range")
     return sequence
 
 
 def parse_direction(text: str) -> int:
-    return ("0", "1").index(text or "0")
+    return (0, 1).index(parse_integer(text or "0"))
 
 
 def _parse_degrees(text: str, limit: int) -> float:

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
-from itertools import groupby
+from itertools import groupby, pairwise
 
 import numpy as np
 
@@ -22,8 +22,8 @@ class RouteLine:
     line: Line
     stop_distances_m: list[float]
     is_approximate: bool = False
-    straight_paths: list[list[Point]] = field(default_factory=list)
-    """The parts that join stops and waypoints without road data."""
+    straight_legs: list[list[Point]] = field(default_factory=list)
+    """The stops and waypoints of each leg that has no road data."""
 
 
 def _get_point(waypoint: Waypoint) -> Point:
@@ -60,7 +60,7 @@ def _join_legs(
     provider: RoutingProvider,
 ) -> RouteLine:
     points: list[Point] = []
-    straight_paths = []
+    straight_legs = []
     # Consecutive legs are routed together, so that the bus keeps its heading through a stop.
     for follows_source, group in groupby(range(len(stops) - 1), is_on_source.__getitem__):
         leg_indexes = list(group)
@@ -69,20 +69,28 @@ def _join_legs(
             start, end = positions[first_index], positions[last_index]
             points += source.slice_points(start.distance_m, end.distance_m)
             continue
-        path = [_get_point(stops[first_index])]
-        for stop in stops[first_index + 1 : last_index + 1]:
-            path += [*map(_get_point, stop.waypoints), _get_point(stop)]
-        road_path = provider.find_road_path(path)
-        points += road_path or path
-        if road_path is None:
-            straight_paths.append(path)
+        legs = [
+            [_get_point(point) for point in (previous, *stop.waypoints, stop)]
+            for previous, stop in pairwise(stops[first_index : last_index + 1])
+        ]
+        run = [legs[0][0], *(point for leg in legs for point in leg[1:])]
+        if len(legs) > 1 and (road_path := provider.find_road_path(run)):
+            points += road_path
+            continue
+        # One leg without a road path must not cost the others theirs.
+        for leg in legs:
+            road_path = provider.find_road_path(leg)
+            points += road_path or leg
+            if road_path is None:
+                straight_legs.append(leg)
     try:
         line = Line(points)
     except ValueError:
         raise InvalidFieldError("stops", "stops_coincide", "All stops are at one point") from None
     stop_points = [_get_point(stop) for stop in stops]
     distances_m = [position.distance_m for position in match_points(line, stop_points)]
-    return RouteLine(line, distances_m, straight_paths == [stop_points], straight_paths)
+    is_approximate = straight_legs == [list(pair) for pair in pairwise(stop_points)]
+    return RouteLine(line, distances_m, is_approximate, straight_legs)
 
 
 def build_route_line(
@@ -123,7 +131,7 @@ def find_route_maneuvers(
     if route_line.is_approximate:
         return []
     maneuvers = provider.find_maneuvers(route_line.line)
-    corners = [point for path in route_line.straight_paths for point in path]
+    corners = [point for leg in route_line.straight_legs for point in leg]
     if not corners:
         return maneuvers
     stop_points = {_get_point(stop) for stop in stops}

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Callable, Sequence
-from functools import cache
+from functools import cached_property
 from typing import Any
 
 import polyline
@@ -68,13 +68,23 @@ class ValhallaRoutingProvider:
     """Falls back to the line's own geometry. Use an instance from one thread at a time."""
 
     def __init__(self, open_engine: Callable[[], Any]) -> None:
-        self._get_engine = cache(open_engine)
+        self._open_engine = open_engine
+
+    @cached_property
+    def _engine(self) -> Any | None:
+        try:
+            return self._open_engine()
+        # The routing extra or the tiles are missing, or the tiles are unreadable.
+        except (ImportError, OSError, RuntimeError) as error:
+            logger.warning("routing_engine_failed", action="open", error=str(error))
+            return None
 
     def _call_engine(self, action: str, request: EngineObject) -> Any | None:
+        if self._engine is None:
+            return None
         try:
-            return getattr(self._get_engine(), action)({"costing": "bus", **request})
-        # ImportError: the extra is missing. OSError: the tiles are. RuntimeError: there is no path.
-        except (ImportError, OSError, RuntimeError) as error:
+            return getattr(self._engine, action)({"costing": "bus", **request})
+        except RuntimeError as error:
             logger.warning("routing_engine_failed", action=action, error=str(error))
             return None
 

@@ -174,6 +174,7 @@ export const ar: ArabicTranslations<typeof en> = {
     gtfs_several_feeds: 'يحتوي الملف المضغوط على أكثر من جدول مواعيد.',
     gtfs_missing_file: 'لا يحتوي الملف المضغوط على {{fileName}}.',
     gtfs_missing_column: 'لا يوجد في {{fileName}} العمود {{column}}.',
+    gtfs_wrong_separator: 'يجب أن تفصل الفواصل (,) بين حقول {{fileName}}.',
     gtfs_not_utf8: 'الملف {{fileName}}، الصف {{row}}: احفظ الملف بترميز UTF-8.',
     gtfs_unreadable_row:
       'الملف {{fileName}}، الصف {{row}}: تعذّرت قراءته. راجع الفواصل وعلامات التنصيص.',

@@ -155,6 +155,7 @@ export const en = {
     gtfs_several_feeds: 'The zip file holds more than one timetable.',
     gtfs_missing_file: 'The zip file has no {{fileName}}.',
     gtfs_missing_column: '{{fileName}} has no column {{column}}.',
+    gtfs_wrong_separator: '{{fileName}} must separate its fields with commas.',
     gtfs_not_utf8: '{{fileName}}, row {{row}}: save the file as UTF-8 text.',
     gtfs_unreadable_row:
       '{{fileName}}, row {{row}} cannot be read. Check its commas and quotes.',

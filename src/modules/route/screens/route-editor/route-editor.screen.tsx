@@ -210,6 +210,6 @@ export function RouteEditorScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  codeField: { flex: 4 },
+  codeField: { flex: 4, minWidth: 124 },
   nameField: { flex: 8 },
 });
