@@ -76,6 +76,10 @@ def test_shape_is_not_a_turn(steps):
         pytest.param(build_curve(90, 15), ["right"], id="rounded corner"),
         pytest.param(build_curve(90, 35), ["right"], id="slip road"),
         pytest.param([(50, 76), (39, 10)], ["right"], id="corner cut by a diagonal"),
+        pytest.param(
+            [(12, 40), (16, 17), (23, 36), (41, 70), (10, 10)], ["right"], id="coarse slip road"
+        ),
+        pytest.param([(26, 38), (32, 10)], ["right"], id="slip road with two vertices"),
         pytest.param([(26, 10), (-75, 10)], ["left"], id="swerve before a turn"),
         pytest.param([(90, 60), (90, 10)], ["right", "right"], id="two turns around a block"),
         pytest.param([(90, 25), (-90, 10)], ["right", "left"], id="staggered junction"),

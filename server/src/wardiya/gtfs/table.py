@@ -86,7 +86,9 @@ class TableReader:
         if not header and self.file_name not in REQUIRED_NAMES:
             return
         if len(header) == 1 and any(separator in header[0] for separator in ";\t"):
-            raise self._build_row_error("gtfs_wrong_separator", "fields must be separated by commas")
+            raise self._build_row_error(
+                "gtfs_wrong_separator", "fields must be separated by commas"
+            )
         for column in parsers:
             if column not in header and column not in optional:
                 message = f"{self.file_name}, row 1: the header has no column {column}"

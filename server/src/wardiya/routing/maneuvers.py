@@ -57,10 +57,19 @@ def _find_turns(bend: Arc) -> list[Arc]:
     if len(full_turns) > 1 or (full_turns and abs(bend.angle) > _MIN_SHARP_ANGLE):
         return full_turns
     # A curved road spreads its change of heading over many corners.
-    is_concentrated = angles[0] >= 33 and sum(angles[:2]) >= 0.75 * abs(bend.angle)
+    is_concentrated = angles[0] >= 30 and sum(angles[:2]) >= 0.75 * abs(bend.angle)
     is_tight = abs(bend.angle) >= _MIN_NORMAL_ANGLE and bend.radius_m <= _MAX_TURN_RADIUS_M
     if is_tight or (is_concentrated and abs(bend.angle) >= _MIN_SLIGHT_ANGLE):
         return [bend]
+    # A slip road is a curve with one sharp corner, where it joins the other road.
+    sharpest = max(bend.corners, key=lambda corner: abs(corner.angle))
+    if not full_turns and abs(sharpest.angle) >= _MIN_SLIGHT_ANGLE:
+        nearby_corners = [
+            corner
+            for corner in bend.corners
+            if abs(corner.distance_m - sharpest.distance_m) <= _DIAGONAL_GAP_M
+        ]
+        return [Arc(nearby_corners)]
     return full_turns
 
 
