@@ -122,13 +122,27 @@ it('marks the tapped revision of a notification read', async () => {
   ]);
 });
 
-it('lists notifications when the permission is denied', async () => {
-  const adapters = createTestAdapters();
-  adapters.state.permissions.notifications = 'denied';
-  const app = await renderApp({ adapters, handlers: HANDLERS });
+describe('with the notification permission denied', () => {
+  function renderDeniedApp() {
+    const adapters = createTestAdapters();
+    adapters.state.permissions.notifications = 'denied';
+    return renderApp({ adapters, handlers: HANDLERS });
+  }
 
-  await app.navigateWith(navigation => navigation.navigate('Notifications'));
+  it('shows the reminder and the overdue fares on Today', async () => {
+    await renderDeniedApp();
 
-  expect(await screen.findByText('Post-paid fares overdue')).toBeOnTheScreen();
-  expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
+    expect(await screen.findByText(/2 overdue fares/)).toBeOnTheScreen();
+  });
+
+  it('still lists the notifications', async () => {
+    const app = await renderDeniedApp();
+
+    await app.navigateWith(navigation => navigation.navigate('Notifications'));
+
+    expect(
+      await screen.findByText('Post-paid fares overdue'),
+    ).toBeOnTheScreen();
+  });
 });

@@ -14,7 +14,7 @@ export function SettlementRow({
   settlement,
   onPress,
 }: SettlementRowProps): ReactElement {
-  const { t } = useTranslation(['dues', 'notification']);
+  const { t } = useTranslation('dues');
   const format = useFormatters();
   const { accounts, receiptNumber } = settlement;
   return (
@@ -22,9 +22,10 @@ export function SettlementRow({
       hasChevron
       title={format.joinParts(...accounts.map(account => account.accountRef))}
       subtitle={format.joinParts(
-        format.formatDayTime(settlement.settledAt),
-        settlement.dispatcherName,
-        receiptNumber && t('history.receipt', { receiptNumber }),
+        format.formatDay(settlement.settledAt),
+        receiptNumber
+          ? t('history.receipt', { receiptNumber })
+          : settlement.dispatcherName,
       )}
       subtitleLineCount={0}
       leading={<IconCircle icon="checkmark" tone="success" />}
