@@ -6,13 +6,6 @@ import {
   planShift,
 } from '../support/scenarios';
 
-async function pressButton(phone: Phone, key: string): Promise<void> {
-  await phone
-    .getButton(await phone.translateKey(key))
-    .last()
-    .click();
-}
-
 async function openDuesTab(phone: Phone, staffId: string): Promise<void> {
   await phone.signIn(staffId);
   await phone.openTab(await phone.translateKey('dues:title'));
@@ -24,11 +17,11 @@ async function openNotifications(phone: Phone): Promise<void> {
 }
 
 async function saveSheet(phone: Phone, key: string, name: string) {
-  await pressButton(phone, key);
+  await phone.pressKey(key);
   await phone.page.getByRole('dialog').waitFor();
   await phone.page.waitForTimeout(400);
   await phone.saveScreenshot(name);
-  await pressButton(phone, 'common:actions.close');
+  await phone.pressKey('common:actions.close');
   await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
@@ -54,24 +47,22 @@ test('dues with demo data', async ({ phone, otherPhone, server }) => {
   await phone.page.getByRole('checkbox').nth(1).click();
   await phone.getText('AC-58020').waitFor();
   await phone.saveScreenshot('dues-dispatcher-bucket');
-  await phone
-    .getText(await phone.translateKey('dues:dispatcher.settled'))
-    .click();
+  await phone.selectKey('dues:dispatcher.settled');
   await phone.getText('7731').waitFor();
   await phone.saveScreenshot('dues-dispatcher-settled');
   await saveSheet(phone, 'dues:email.action', 'dues-email');
 
   await phone.getText('AC-10482').click();
-  await phone.getText(await phone.translateKey('dues:history.undo')).waitFor();
+  await phone.waitForKey('dues:history.undo');
   await phone.saveScreenshot('dues-account');
-  await pressButton(phone, 'dues:account.selectAll');
+  await phone.pressKey('dues:account.selectAll');
   await phone.saveScreenshot('dues-account-selected');
   for (const action of ['remind', 'pause', 'correct', 'void']) {
     await saveSheet(phone, `dues:${action}.action`, `dues-account-${action}`);
   }
   await saveSheet(phone, 'dues:history.undo', 'dues-account-undo');
   await phone.saveScreenshot('dues-account-history');
-  await pressButton(phone, 'common:actions.back');
+  await phone.pressKey('common:actions.back');
 
   await openNotifications(phone);
   await phone.saveScreenshot('notifications-dispatcher');
@@ -80,7 +71,7 @@ test('dues with demo data', async ({ phone, otherPhone, server }) => {
     .click();
   await phone.getText('AC-58020').waitFor();
   await phone.saveScreenshot('dues-dispatcher-notification');
-  await pressButton(phone, 'common:actions.search');
+  await phone.pressKey('common:actions.search');
   await phone.page.getByRole('textbox').fill('58020');
   await phone.getText('AC-00731').waitFor({ state: 'hidden' });
   await phone.saveScreenshot('dues-dispatcher-search');
@@ -101,8 +92,6 @@ test('dues without data', async ({ phone, otherPhone, dispatcherApi }) => {
   await openDuesTab(phone, DISPATCHER_STAFF_ID);
   await phone.saveScreenshot('dues-dispatcher-empty');
   await phone.setAirplaneMode(true);
-  await phone
-    .getText(await phone.translateKey('dues:dispatcher.settled'))
-    .click();
+  await phone.selectKey('dues:dispatcher.settled');
   await phone.saveScreenshot('dues-dispatcher-offline');
 });
