@@ -49,6 +49,19 @@ it('announces a message once when both the socket and push deliver it', async ()
   ]);
 });
 
+it('holds a delivered instruction as pending without a request', async () => {
+  const { http, services } = await launchDriverApp();
+  const instruction = buildInstruction();
+  const { queryKey } = buildPendingMessagesQuery(services);
+  http.isReachable = false;
+
+  deliverMessage(instruction);
+
+  expect(services.queryClient.getQueryData(queryKey)).toEqual(
+    buildPending(instruction),
+  );
+});
+
 it('sounds one tone for the messages that were missed while offline', async () => {
   const { adapters, http } = await launchDriverApp();
   http.handlers['GET /messages/pending'] = buildPending(

@@ -2,7 +2,12 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isolateText, useServices, type Schemas } from '../../../core';
+import {
+  isolateText,
+  useCurrentUser,
+  useServices,
+  type Schemas,
+} from '../../../core';
 import {
   AppText,
   Avatar,
@@ -18,7 +23,7 @@ import {
 } from '../../../shared';
 import { DriverPickerSheet } from '../../fleet';
 import { buildThreadsQuery } from '../repositories/message.repository';
-import { formatTimeOrDay, isFromDriver } from '../utils/thread.util';
+import { formatTimeOrDay } from '../utils/thread.util';
 
 function ThreadRow({
   thread: { driver, lastMessage, unreadCount },
@@ -28,16 +33,17 @@ function ThreadRow({
   const { t } = useTranslation('message');
   const format = useFormatters();
   const navigation = useAppNavigation();
-  const body = lastMessage?.body || t('erased');
-  const preview =
-    lastMessage && !isFromDriver(lastMessage)
-      ? t('threads.preview', { name: lastMessage.sender.name, body })
-      : body;
+  const user = useCurrentUser();
+  const body = isolateText(lastMessage?.body || t('erased'));
+  const sender = lastMessage?.sender ?? driver;
+  const name = sender.id === user.id ? t('threads.you') : sender.name;
   return (
     <ListRow
       leading={<Avatar user={driver} />}
       title={driver.name}
-      subtitle={isolateText(preview)}
+      subtitle={
+        sender.id === driver.id ? body : t('threads.preview', { name, body })
+      }
       trailing={
         <Column align="flex-end" gap={SPACING.xs}>
           <AppText variant="metadata" color="secondary">

@@ -1,6 +1,8 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { CURSOR_PAGING, type AppServices, type QueryMeta } from '../../../core';
+import type { MessageContent } from '../message.interface';
+import { addPendingMessage } from '../utils/thread.util';
 
 export const MESSAGE_EVENTS: QueryMeta['events'] = [
   'message:new',
@@ -15,12 +17,18 @@ export const messageKeys = {
   history: (driverId: string) => ['messages', 'history', driverId] as const,
 };
 
-export function buildPendingMessagesQuery({ api }: AppServices) {
+/** A broadcast would make the whole fleet refetch at once, so drivers use `cacheIncomingMessage`. */
+function getRefetchEvents(store: AppServices['store']): QueryMeta['events'] {
+  const isDriver = store.getState().session.user?.role === 'driver';
+  return isDriver ? ['receipt:updated'] : MESSAGE_EVENTS;
+}
+
+export function buildPendingMessagesQuery({ api, store }: AppServices) {
   return queryOptions({
     queryKey: messageKeys.pending,
     queryFn: () => api.get('/messages/pending'),
     meta: {
-      events: MESSAGE_EVENTS,
+      events: getRefetchEvents(store),
       writeKinds: ['message.ack'],
       isPersisted: true,
     },
@@ -38,11 +46,42 @@ export function buildHistoryQuery(
     queryFn: ({ pageParam: cursor }) =>
       api.get('/messages', { query: { driverId, cursor } }),
     meta: {
-      events: MESSAGE_EVENTS,
+      events: getRefetchEvents(store),
       writeKinds: ['message.send', 'message.ack'],
       isPersisted: store.getState().session.user?.id === driverId,
     },
   });
+}
+
+/** Adds a message that the cache does not have yet to a driver's pending messages and history. */
+export async function cacheIncomingMessage(
+  services: AppServices,
+  driverId: string,
+  content: MessageContent,
+): Promise<void> {
+  const { queryClient } = services;
+  const { queryKey } = buildPendingMessagesQuery(services);
+  const message = { ...content, readAt: null, ackAt: null };
+  const pending = queryClient.setQueryData(
+    queryKey,
+    cached => cached && addPendingMessage(cached, message),
+  );
+  queryClient.setQueryData(
+    buildHistoryQuery(services, driverId).queryKey,
+    cached =>
+      cached && {
+        ...cached,
+        pages: cached.pages.map((page, index) =>
+          index === 0 ? { ...page, items: [message, ...page.items] } : page,
+        ),
+      },
+  );
+  // A fetch that is under way may have been answered before the message was stored.
+  const filters = { queryKey: messageKeys.all };
+  if (pending === undefined || queryClient.isFetching(filters) > 0) {
+    await queryClient.cancelQueries(filters);
+    await queryClient.invalidateQueries(filters);
+  }
 }
 
 export function buildThreadsQuery({ api }: AppServices) {

@@ -6,7 +6,10 @@ import {
 import { detectDirection } from '../../../shared';
 import { isBusMoving } from '../../guidance';
 import type { MessageContent } from '../message.interface';
-import { buildPendingMessagesQuery } from '../repositories/message.repository';
+import {
+  buildPendingMessagesQuery,
+  cacheIncomingMessage,
+} from '../repositories/message.repository';
 import { isFromDriver } from '../utils/thread.util';
 import { CHAT_NOTIFICATION_ID } from './message-actions.service';
 
@@ -61,8 +64,8 @@ function announceMessages(
   ]);
 }
 
-/** Announces each message of dispatch once, whether the socket, push or a refetch brings it. */
-export const startMessageAlerts: SessionTask = services => {
+/** Takes in and announces each message of dispatch once, whether the socket, push or a refetch brings it. */
+export const startMessageAlerts: SessionTask = (services, driver) => {
   const { adapters, queryClient, realtime } = services;
   const knownMessages = new Map<string, MessageContent>();
   let hasBaseline = false;
@@ -75,9 +78,12 @@ export const startMessageAlerts: SessionTask = services => {
     return newMessages;
   }
 
-  const stopEvents = realtime.onEvent('message:new', message =>
-    announceMessages(services, registerMessages([message])),
-  );
+  const stopEvents = realtime.onEvent('message:new', message => {
+    if (registerMessages([message]).length > 0) {
+      announceMessages(services, [message]);
+      cacheIncomingMessage(services, driver.id, message);
+    }
+  });
   const stopQuery = observeQuery(
     queryClient,
     buildPendingMessagesQuery(services),

@@ -7,7 +7,7 @@ export const ar: ArabicTranslations<typeof en> = {
   controlCenter: 'مركز التحكم',
   myReports: 'بلاغاتي',
   erased: 'تم مسح هذا النص.',
-  reportReply: 'رد على بلاغ',
+  reportReply: 'بخصوص البلاغ',
   send: 'إرسال',
   composeToDispatch: 'اكتب إلى غرفة العمليات',
   composeToDriver: 'اكتب إلى السائق',
@@ -35,6 +35,7 @@ export const ar: ArabicTranslations<typeof en> = {
   threads: {
     newMessage: 'رسالة جديدة',
     sendInstruction: 'إرسال تعليمات',
+    you: 'أنت',
     preview: '{{name}}: {{body}}',
     inactive: 'هذا الحساب معطّل ولا يستقبل الرسائل.',
     emptyTitle: 'لا محادثات بعد',

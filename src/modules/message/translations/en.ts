@@ -4,7 +4,7 @@ export const en = {
   controlCenter: 'Control center',
   myReports: 'My reports',
   erased: 'This text was erased.',
-  reportReply: 'Reply to report',
+  reportReply: 'About the report',
   send: 'Send',
   composeToDispatch: 'Message dispatch',
   composeToDriver: 'Message the driver',
@@ -32,6 +32,7 @@ export const en = {
   threads: {
     newMessage: 'New message',
     sendInstruction: 'Send an instruction',
+    you: 'You',
     preview: '{{name}}: {{body}}',
     inactive: 'This account is deactivated and cannot receive messages.',
     emptyTitle: 'No conversations yet',

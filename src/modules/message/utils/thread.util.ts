@@ -53,6 +53,19 @@ export function buildThread(
   return [...queuedMessages.reverse(), ...storedMessages];
 }
 
+export function addPendingMessage(
+  pending: Schemas['PendingMessagesResponse'],
+  message: Message,
+): Schemas['PendingMessagesResponse'] {
+  const instructionCount = message.kind === 'instruction' ? 1 : 0;
+  return {
+    messages: [...pending.messages, message],
+    totalCount: pending.totalCount + 1,
+    unreadCount: pending.unreadCount + 1,
+    unacknowledgedCount: pending.unacknowledgedCount + instructionCount,
+  };
+}
+
 export interface PendingSummary {
   unreadCount: number;
   unacknowledgedCount: number;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { isolateText } from '../../../core';
 import {
   AppText,
   Column,
@@ -71,7 +72,7 @@ export function ReportRow(props: ReportRowProps): ReactElement {
       {text !== '' && <MessageText body={text} numberOfLines={2} />}
       {lastReply && (
         <AppText variant="label" color="primaryText" numberOfLines={2}>
-          {t('lastReply', { body: lastReply.body })}
+          {t('lastReply', { body: isolateText(lastReply.body) })}
         </AppText>
       )}
     </Touchable>

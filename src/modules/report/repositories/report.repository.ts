@@ -17,6 +17,8 @@ export function buildOwnReportsQuery({ api }: AppServices) {
     queryKey: reportKeys.own,
     queryFn: ({ pageParam: cursor }) =>
       api.get('/reports', { query: { cursor } }),
+    // No screen observes this list for long, and offline it cannot be fetched again.
+    gcTime: Infinity,
     meta: {
       events: ['report:updated'],
       writeKinds: ['report.create'],
