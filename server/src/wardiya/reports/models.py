@@ -35,6 +35,7 @@ class Report(Entity):
         CheckConstraint("(status = 'resolved') = (resolved_at IS NOT NULL)", name="resolved_at"),
         UniqueConstraint("driver_id", "local_id"),
         Index(None, "driver_id", "created_at"),
+        Index(None, "is_urgent", "created_at", "id"),
         Index(None, "status", "is_urgent", "created_at", "id"),
     )
 

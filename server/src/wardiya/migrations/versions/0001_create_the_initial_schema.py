@@ -784,6 +784,12 @@ def upgrade() -> None:
         ["driver_id", "created_at"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_reports_is_urgent_created_at_id"),
+        "reports",
+        ["is_urgent", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_reports_shift_id"), "reports", ["shift_id"], unique=False)
     op.create_index(
         op.f("ix_reports_status_is_urgent_created_at_id"),
@@ -969,6 +975,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_trip_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_status_is_urgent_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_shift_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_is_urgent_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_driver_id_created_at"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(
