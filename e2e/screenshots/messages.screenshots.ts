@@ -74,6 +74,18 @@ test('driver messages and reports', async ({ phone, server, dispatcherApi }) => 
   await phone.saveScreenshot('my-reports-offline');
 });
 
+test('a long instruction during a trip', async ({ phone, server, dispatcherApi }) => {
+  await startFirstTrip(server);
+  for (const localId of ['first', 'second']) {
+    const body = 'Market stop is closed until 12:00 for road works. '.repeat(5);
+    await dispatcherApi.post('/messages', { body: { localId, body, kind: 'instruction' } });
+  }
+  await phone.setPosition({ lat: 25.202, lng: 55.27, speedMps: 10 });
+  await phone.signIn(DRIVER_STAFF_ID);
+  await pressButton(phone, 'today:continueTrip');
+  await phone.saveScreenshot('trip-instruction');
+});
+
 test('dispatcher inbox', async ({ phone, server }) => {
   await server.postControl('seed');
   await phone.signIn(DISPATCHER_STAFF_ID);
@@ -116,4 +128,9 @@ test('dispatcher inbox without data', async ({ phone }) => {
   await pressButton(phone, 'report:inbox.broadcast');
   await (await findRadio(phone, 'message:broadcast.target.all')).click();
   await phone.saveScreenshot('broadcast-empty-audience');
+  await pressButton(phone, 'common:actions.back');
+
+  await phone.setAirplaneMode(true);
+  await (await findRadio(phone, 'report:inbox.sections.threads')).click();
+  await phone.saveScreenshot('inbox-offline');
 });
