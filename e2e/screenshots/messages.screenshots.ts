@@ -84,6 +84,8 @@ test('a long instruction during a trip', async ({ phone, server, dispatcherApi }
   await phone.signIn(DRIVER_STAFF_ID);
   await pressButton(phone, 'today:continueTrip');
   await phone.saveScreenshot('trip-instruction');
+  await pressButton(phone, 'message:instruction.readAll');
+  await phone.saveScreenshot('trip-instruction-expanded');
 });
 
 test('dispatcher inbox', async ({ phone, server }) => {

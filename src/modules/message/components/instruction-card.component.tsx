@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -11,6 +11,7 @@ import {
   Icon,
   RADIUS,
   Row,
+  Sheet,
   SIZE,
   SPACING,
   useAwaitWrite,
@@ -31,7 +32,7 @@ interface InstructionCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The driver's oldest unacknowledged instruction, or nothing. Its text scrolls when space is short. */
+/** The driver's oldest unacknowledged instruction, or nothing. */
 export function InstructionCard({
   style,
 }: InstructionCardProps): ReactElement | null {
@@ -61,6 +62,11 @@ function PendingInstruction({
   const label = useMessageLabel(instruction);
   const { id, body, sentAt } = instruction;
   const settledId = useDebouncedValue(id, NEXT_INSTRUCTION_DELAY_MS);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const [textHeight, setTextHeight] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  // Layout rounds to pixels, so a text that fits can measure a fraction taller.
+  const isClipped = visibleHeight > 0 && textHeight > visibleHeight + 1;
   return (
     <Column aria-live="polite" gap={SPACING.sm} style={[styles.card, style]}>
       <Row gap={6}>
@@ -69,7 +75,7 @@ function PendingInstruction({
           variant="section"
           color="warning"
           numberOfLines={1}
-          style={styles.label}
+          style={styles.filling}
         >
           {label}
         </AppText>
@@ -80,16 +86,39 @@ function PendingInstruction({
           )}
         </AppText>
       </Row>
-      <ScrollView key={id} persistentScrollbar style={styles.text}>
+      <ScrollView
+        key={id}
+        persistentScrollbar
+        onLayout={event => setVisibleHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setTextHeight(height)}
+        style={styles.text}
+      >
         <MessageText variant="lead" body={body} />
       </ScrollView>
-      <Button
-        icon="checkmark"
-        label={t('instruction.acknowledge')}
-        isDisabled={settledId !== id}
-        onPress={() => awaitWrite(acknowledgeInstruction(services, id))}
-        style={styles.button}
-      />
+      <Row gap={SPACING.sm}>
+        <Button
+          icon="checkmark"
+          label={t('instruction.acknowledge')}
+          isDisabled={settledId !== id}
+          onPress={() => awaitWrite(acknowledgeInstruction(services, id))}
+          style={[styles.button, styles.filling]}
+        />
+        {isClipped && (
+          <Button
+            variant="outline"
+            label={t('instruction.readAll')}
+            onPress={() => setIsExpanded(true)}
+            style={styles.button}
+          />
+        )}
+      </Row>
+      <Sheet
+        title={label}
+        isOpen={isExpanded}
+        onClose={() => setIsExpanded(false)}
+      >
+        <MessageText variant="lead" body={body} />
+      </Sheet>
     </Column>
   );
 }
@@ -103,8 +132,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.bannerSurface,
   },
-  label: { flex: 1 },
-  // Ends in the middle of a line, which shows that more text follows.
-  text: { flexGrow: 0, maxHeight: 102 },
+  filling: { flex: 1 },
+  text: { flexGrow: 0, maxHeight: 106 },
   button: { minHeight: SIZE.tripTouch },
 }));

@@ -23,6 +23,7 @@ export const ar: ArabicTranslations<typeof en> = {
   audience: { all: 'كل السائقين', route: 'المسار {{code}}' },
   instruction: {
     acknowledge: 'تأكيد الاستلام',
+    readAll: 'النص كاملاً',
     acknowledgedAt: 'تم التأكيد {{time}}',
     unacknowledged: 'لم يتم التأكيد بعد',
     position: '1 من {{total}}',

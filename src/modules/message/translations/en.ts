@@ -20,6 +20,7 @@ export const en = {
   audience: { all: 'All drivers', route: 'Route {{code}}' },
   instruction: {
     acknowledge: 'Acknowledge',
+    readAll: 'Read all',
     acknowledgedAt: 'Acknowledged {{time}}',
     unacknowledged: 'Not acknowledged yet',
     position: '1 of {{total}}',
