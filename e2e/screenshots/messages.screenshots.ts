@@ -1,25 +1,10 @@
-import type { Locator } from '@playwright/test';
-
 import { test } from '../support/fixtures';
-import type { Phone } from '../support/phone';
 import {
   DISPATCHER_STAFF_ID,
   DRIVER_STAFF_ID,
   startFirstTrip,
   STOPS,
 } from '../support/scenarios';
-
-async function pressButton(phone: Phone, key: string): Promise<void> {
-  await phone.getButton(await phone.translateKey(key)).click();
-}
-
-async function findRadio(phone: Phone, key: string): Promise<Locator> {
-  return phone.page.getByRole('radio', { name: await phone.translateKey(key) });
-}
-
-async function fillField(phone: Phone, key: string, text: string) {
-  await phone.getField(await phone.translateKey(key)).fill(text);
-}
 
 test('driver messages and reports', async ({ phone, server, dispatcherApi }) => {
   const { shift, driverApi } = await startFirstTrip(server);
@@ -47,9 +32,9 @@ test('driver messages and reports', async ({ phone, server, dispatcherApi }) => 
     body: { localId: 'reply', body: 'Noted. Skip the layover.' },
   });
   await sendToDriver('صباح الخير. الحافلة 2140 جاهزة في الصف B، والمفتاح لدى الحارس.');
-  await pressButton(phone, 'message:quickReplies.understood');
+  await phone.pressKey('message:quickReplies.understood');
   await sendToDriver('Fog on the main roads. Keep your headlights on.', 'instruction');
-  await pressButton(phone, 'message:instruction.acknowledge');
+  await phone.pressKey('message:instruction.acknowledge');
   await sendToDriver(
     'Market stop is closed until 12:00. Use the temporary stop 80 m ahead.',
     'instruction',
@@ -62,15 +47,15 @@ test('driver messages and reports', async ({ phone, server, dispatcherApi }) => 
   await phone.saveScreenshot('messages-moving');
   await phone.setPosition(STOPS[0]);
 
-  await pressButton(phone, 'message:myReports');
-  await pressButton(phone, 'report:form.title');
-  await pressButton(phone, 'report:form.send');
+  await phone.pressKey('message:myReports');
+  await phone.pressKey('report:form.title');
+  await phone.pressKey('report:form.send');
   await phone.saveScreenshot('new-report-field-error');
-  await (await findRadio(phone, 'report:category.breakdown')).click();
-  await fillField(phone, 'report:form.details', 'Rear door will not close. Stopped safely in the bay.');
+  await phone.selectKey('report:category.breakdown');
+  await phone.fillKey('report:form.details', 'Rear door will not close. Stopped safely in the bay.');
   await phone.saveScreenshot('new-report');
   await phone.setAirplaneMode(true);
-  await pressButton(phone, 'report:form.send');
+  await phone.pressKey('report:form.send');
   await phone.saveScreenshot('my-reports-offline');
 });
 
@@ -82,9 +67,9 @@ test('a long instruction during a trip', async ({ phone, server, dispatcherApi }
   }
   await phone.setPosition({ lat: 25.202, lng: 55.27, speedMps: 10 });
   await phone.signIn(DRIVER_STAFF_ID);
-  await pressButton(phone, 'today:continueTrip');
+  await phone.pressKey('today:continueTrip');
   await phone.saveScreenshot('trip-instruction');
-  await pressButton(phone, 'message:instruction.readAll');
+  await phone.pressKey('message:instruction.readAll');
   await phone.saveScreenshot('trip-instruction-expanded');
 });
 
@@ -97,28 +82,28 @@ test('dispatcher inbox', async ({ phone, server }) => {
   await phone.saveScreenshot('inbox-reports');
 
   await breakdown.click();
-  await fillField(phone, 'report:detail.compose', 'A mechanic is on the way.');
-  await pressButton(phone, 'message:send');
+  await phone.fillKey('report:detail.compose', 'A mechanic is on the way.');
+  await phone.pressKey('message:send');
   await phone.saveScreenshot('report-detail');
-  await pressButton(phone, 'common:actions.back');
+  await phone.pressKey('common:actions.back');
 
-  await (await findRadio(phone, 'report:inbox.sections.threads')).click();
+  await phone.selectKey('report:inbox.sections.threads');
   await phone.saveScreenshot('inbox-threads');
   await phone.getButton(/Omar Haddad/).click();
   await phone.saveScreenshot('driver-thread');
-  await pressButton(phone, 'common:actions.back');
+  await phone.pressKey('common:actions.back');
 
-  await (await findRadio(phone, 'report:inbox.sections.broadcasts')).click();
+  await phone.selectKey('report:inbox.sections.broadcasts');
   await phone.saveScreenshot('inbox-broadcasts');
   await phone.getButton(/Fog on the main roads/).click();
   await phone.saveScreenshot('broadcast-receipts');
-  await pressButton(phone, 'common:actions.back');
+  await phone.pressKey('common:actions.back');
 
-  await pressButton(phone, 'report:inbox.broadcast');
-  await pressButton(phone, 'message:broadcast.chooseRoute');
+  await phone.pressKey('report:inbox.broadcast');
+  await phone.pressKey('message:broadcast.chooseRoute');
   await phone.page.getByRole('radio', { name: /C09/ }).first().click();
   await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await fillField(phone, 'message:broadcast.bodyLabel', 'Market stop is closed until 12:00.');
+  await phone.fillKey('message:broadcast.bodyLabel', 'Market stop is closed until 12:00.');
   await phone.saveScreenshot('broadcast');
 });
 
@@ -127,12 +112,12 @@ test('dispatcher inbox without data', async ({ phone }) => {
   await phone.openTab(await phone.translateKey('report:inbox.title'));
   await phone.saveScreenshot('inbox-empty');
 
-  await pressButton(phone, 'report:inbox.broadcast');
-  await (await findRadio(phone, 'message:broadcast.target.all')).click();
+  await phone.pressKey('report:inbox.broadcast');
+  await phone.selectKey('message:broadcast.target.all');
   await phone.saveScreenshot('broadcast-empty-audience');
-  await pressButton(phone, 'common:actions.back');
+  await phone.pressKey('common:actions.back');
 
   await phone.setAirplaneMode(true);
-  await (await findRadio(phone, 'report:inbox.sections.threads')).click();
+  await phone.selectKey('report:inbox.sections.threads');
   await phone.saveScreenshot('inbox-offline');
 });
