@@ -12,7 +12,8 @@ import {
 import { openTab } from '../../../shared';
 import type { Report } from '../report.interface';
 
-const POSITION = { lat: 25.2, lng: 55.27 };
+// Away from every stop, so that the phone records no arrival.
+const POSITION = { lat: 25.2, lng: 55.28 };
 const REPORT: Report = {
   id: 'report-1',
   localId: 'local-1',
