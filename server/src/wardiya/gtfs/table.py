@@ -6,7 +6,6 @@ import operator
 import zipfile
 import zlib
 from collections.abc import Callable, Collection, Iterator, Mapping, Sequence
-from functools import lru_cache
 from typing import IO, Any
 
 from wardiya.core.errors import ErrorDetails
@@ -17,6 +16,7 @@ Parser = Callable[[str], Any]
 """Raises ValueError for a malformed value, and KeyError for an id that its file lacks."""
 
 _PROGRESS_ROW_COUNT = 10_000
+_MAX_CACHED_VALUE_COUNT = 200_000
 # zipfile raises RuntimeError for an encrypted file or an unsupported compression method.
 _READ_ERRORS = (csv.Error, zipfile.BadZipFile, zlib.error, EOFError, OSError, RuntimeError)
 
@@ -32,9 +32,17 @@ def build_value_error(
     )
 
 
-def _add_cache(parse: Parser) -> Parser:
-    """stop_times.txt repeats a few thousand distinct values over millions of rows."""
-    return lru_cache(maxsize=2**16)(lambda text: parse(text.strip()))
+class _ParsedValues(dict[str, Any]):
+    """A column's values by text. stop_times.txt repeats a few of them over millions of rows."""
+
+    def __init__(self, parse: Parser) -> None:
+        self._parse = parse
+
+    def __missing__(self, text: str) -> Any:
+        if len(self) >= _MAX_CACHED_VALUE_COUNT:
+            self.clear()
+        value = self[text] = self._parse(text.strip())
+        return value
 
 
 class TableReader:
@@ -98,7 +106,7 @@ class TableReader:
         padding = [""] * len(header)
         indexes = [header.index(column) if column in header else -1 for column in parsers]
         select_fields = operator.itemgetter(*indexes, -1)
-        functions = [_add_cache(parse) for parse in parsers.values()]
+        columns = [_ParsedValues(parse) for parse in parsers.values()]
         for row in reader:
             self.row_number = reader.line_num
             if self.row_number % _PROGRESS_ROW_COUNT == 0:
@@ -110,7 +118,7 @@ class TableReader:
                 continue
             fields = select_fields(row + padding)
             try:
-                yield tuple(map(operator.call, functions, fields))
+                yield tuple(map(operator.getitem, columns, fields))
             except (KeyError, ValueError):
                 self._raise_field_error(parsers, fields)
                 raise
