@@ -43,21 +43,6 @@ function writeFeed(overrides: Partial<typeof FEED_FILES>): string {
   return resolve(directory, 'gtfs.zip');
 }
 
-export async function pressKey(phone: Phone, key: string): Promise<void> {
-  await phone
-    .getButton(await phone.translateKey(key))
-    .last()
-    .click();
-}
-
-export async function fillKey(
-  phone: Phone,
-  key: string,
-  text: string,
-): Promise<void> {
-  await phone.getField(await phone.translateKey(key)).fill(text);
-}
-
 export async function openRoutes(phone: Phone): Promise<void> {
   await phone.signIn(DISPATCHER_STAFF_ID);
   await phone.page.getByRole('tab').last().click();
@@ -69,7 +54,7 @@ export async function openRoutes(phone: Phone): Promise<void> {
 }
 
 export async function submitSheet(phone: Phone, key: string): Promise<void> {
-  await pressKey(phone, key);
+  await phone.pressKey(key);
   await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
@@ -78,9 +63,9 @@ export async function addStop(
   name: string,
   coordinates: string,
 ): Promise<void> {
-  await pressKey(phone, 'route:editor.addStop');
-  await fillKey(phone, 'route:stop.name', name);
-  await fillKey(phone, 'route:stop.coordinates', coordinates);
+  await phone.pressKey('route:editor.addStop');
+  await phone.fillKey('route:stop.name', name);
+  await phone.fillKey('route:stop.coordinates', coordinates);
   await submitSheet(phone, 'route:stop.add');
 }
 
