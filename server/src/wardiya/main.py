@@ -1,26 +1,36 @@
 """Assembly of the ASGI application."""
 
 import gc
+import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 import socketio
+import structlog
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp
 
 from wardiya.api.error_handlers import register_error_handlers
 from wardiya.api.message_sockets import register_message_handlers
-from wardiya.api.middleware import RequireTlsMiddleware, ServerTimeMiddleware
+from wardiya.api.middleware import (
+    BodyLimitErrorMiddleware,
+    RequireTlsMiddleware,
+    ServerTimeMiddleware,
+)
 from wardiya.api.routers import ROUTERS
 from wardiya.api.sockets import register_connection_handler
 from wardiya.api.tracking_sockets import register_tracking_handlers
 from wardiya.core.context import AppContext, create_context
 from wardiya.core.errors import ErrorResponse
+from wardiya.core.limits import MAX_BODY_BYTES
+from wardiya.core.logs import configure_logging
 from wardiya.core.settings import Settings
 from wardiya.scheduler import create_scheduler
 from wardiya.tracking.tracker import Tracker
+
+logger = structlog.get_logger()
 
 
 @asynccontextmanager
@@ -30,10 +40,12 @@ async def _manage_lifespan(api: FastAPI) -> AsyncIterator[None]:
     if api.state.runs_jobs:
         scheduler.start()
     async with api.state.tracker.run_background_tasks():
+        logger.info("worker_started", version=api.version, pid=os.getpid())
         yield
     if scheduler.running:
         scheduler.shutdown()
     await context.database.engine.dispose()
+    logger.info("worker_stopped", pid=os.getpid())
 
 
 def create_api() -> FastAPI:
@@ -42,6 +54,7 @@ def create_api() -> FastAPI:
         title="Wardiya",
         version=version("wardiya"),
         lifespan=_manage_lifespan,
+        max_body_size=MAX_BODY_BYTES,
         docs_url=None,
         redoc_url=None,
         responses={"4XX": {"model": ErrorResponse}},
@@ -62,12 +75,14 @@ def bind_api(api: FastAPI, context: AppContext, *, runs_jobs: bool = True) -> AS
     register_connection_handler(context)
     register_tracking_handlers(context, api.state.tracker)
     register_message_handlers(context)
-    app: ASGIApp = socketio.ASGIApp(context.realtime.server, ServerTimeMiddleware(api))
+    http_app = ServerTimeMiddleware(BodyLimitErrorMiddleware(api))
+    app: ASGIApp = socketio.ASGIApp(context.realtime.server, http_app)
     return app
 
 
 def create_app() -> ASGIApp:
     """The application factory of `wardiya serve`."""
+    configure_logging()
     app = RequireTlsMiddleware(bind_api(create_api(), create_context(Settings())))
     # A full collection stalls every socket. This exempts the objects that live until exit.
     gc.freeze()

@@ -6,8 +6,8 @@ import pytest
 from tests.support.clients import wait_until
 from tests.support.factories import STOP_SPACING_M
 from tests.support.tracking import send_location
+from wardiya.core.limits import SOCKET_EVENT_BURST_COUNT
 from wardiya.shifts.models import ShiftStatus
-from wardiya.tracking.rate_limit import MAX_BURST_COUNT
 from wardiya.trips.models import TripStatus
 
 
@@ -135,7 +135,7 @@ async def test_invalid_field_is_named(driver_socket, running_trip, fields):
 
 
 async def test_update_past_the_burst_limit_is_refused(driver_socket, running_trip):
-    for _ in range(MAX_BURST_COUNT):
+    for _ in range(SOCKET_EVENT_BURST_COUNT):
         await send_location(driver_socket, running_trip)
 
     acknowledgement = await send_location(driver_socket, running_trip)
@@ -144,7 +144,7 @@ async def test_update_past_the_burst_limit_is_refused(driver_socket, running_tri
 
 
 async def test_rate_limit_recovers_with_time(driver_socket, running_trip, clock):
-    for _ in range(MAX_BURST_COUNT + 1):
+    for _ in range(SOCKET_EVENT_BURST_COUNT + 1):
         await send_location(driver_socket, running_trip)
     clock.shift(timedelta(seconds=1))
 

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends, Request
 
 from wardiya.api.dependencies import AnyUser, Context, Session
 from wardiya.auth import login, sessions
@@ -7,7 +7,11 @@ from wardiya.auth.schemas import LoginRequest, LoginResponse, RefreshRequest, To
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post("/login")
+async def limit_sign_ins(context: Context, request: Request) -> None:
+    context.sign_in_limiter.consume_token(request.client.host if request.client else "")
+
+
+@router.post("/login", dependencies=[Depends(limit_sign_ins)])
 async def sign_in(context: Context, body: LoginRequest) -> LoginResponse:
     return await login.sign_in(context, body)
 

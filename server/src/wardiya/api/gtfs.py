@@ -5,7 +5,6 @@ from typing import Annotated
 from fastapi import APIRouter, BackgroundTasks, Depends, Request
 from sqlalchemy import select
 from starlette.datastructures import UploadFile
-from starlette.types import Message
 
 from wardiya.api.dependencies import Context, Dispatcher, Paging, Session
 from wardiya.core.errors import InvalidFieldError
@@ -30,19 +29,9 @@ async def release_connection(context: Context, session: Session, _: Dispatcher) 
 
 
 async def receive_feed(request: Request) -> AsyncIterator[UploadFile]:
-    """FastAPI would store a declared file parameter before it checks the role or the size."""
-    archive.check_size(int(request.headers.get("content-length", 0)), archive.MAX_ARCHIVE_BYTES)
-    received_bytes = 0
-
-    async def receive_within_limit() -> Message:
-        nonlocal received_bytes
-        message = await request.receive()
-        received_bytes += len(message.get("body", b""))
-        archive.check_size(received_bytes, archive.MAX_ARCHIVE_BYTES)
-        return message
-
+    """FastAPI would store a declared file parameter before it checks the role."""
     # The form stays open until the request's background task has ended.
-    async with Request(request.scope, receive_within_limit).form(max_files=1) as form:
+    async with request.form(max_files=1) as form:
         if not isinstance(file := form.get("file"), UploadFile):
             raise InvalidFieldError("file", "missing", "The multipart body has no file named file")
         yield file
@@ -51,6 +40,7 @@ async def receive_feed(request: Request) -> AsyncIterator[UploadFile]:
 @router.post(
     "/gtfs-imports",
     status_code=202,
+    max_body_size=archive.MAX_ARCHIVE_BYTES,
     dependencies=[Depends(release_connection)],
     openapi_extra={
         "requestBody": {

@@ -7,6 +7,9 @@ from wardiya.core.clock import get_now
 from wardiya.core.errors import ErrorResponse
 
 SERVER_TIME_HEADER = "x-server-time"
+BODY_TOO_LARGE = ErrorResponse(
+    code="body_too_large", message="The request body exceeds the size limit of this operation"
+)
 
 
 class ServerTimeMiddleware:
@@ -27,6 +30,27 @@ class ServerTimeMiddleware:
             await send(message)
 
         await self.app(scope, receive, send_with_time)
+
+
+class BodyLimitErrorMiddleware:
+    """Replaces the plain-text 413 of `max_body_size`, which bypasses the exception handlers."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_replaced = False
+
+        async def send_as_json(message: Message) -> None:
+            nonlocal is_replaced
+            if message.get("status") == 413:
+                is_replaced = (b"content-type", b"application/json") not in message["headers"]
+                if is_replaced:
+                    await JSONResponse(BODY_TOO_LARGE.model_dump(), 413)(scope, receive, send)
+            if not is_replaced:
+                await send(message)
+
+        await self.app(scope, receive, send_as_json)
 
 
 class RequireTlsMiddleware:

@@ -9,6 +9,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from wardiya.api.dependencies import check_role
 from wardiya.auth.sessions import authenticate_token
 from wardiya.core.context import AppContext
+from wardiya.core.database import TRANSIENT_ERRORS, report_transient_error
 from wardiya.core.errors import ApiError, build_validation_response
 from wardiya.core.realtime import (
     DISPATCHERS_ROOM,
@@ -32,6 +33,8 @@ def register_connection_handler(context: AppContext) -> None:
                 principal = await authenticate_token(session, context.settings, str(token))
         except ApiError as error:
             raise SocketRefusedError(error.response.code) from None
+        except TRANSIENT_ERRORS as error:
+            raise SocketRefusedError(report_transient_error(error).response.code) from None
         await server.save_session(socket_id, {"principal": principal})
         role_room = DISPATCHERS_ROOM if principal.is_dispatcher else DRIVERS_ROOM
         for room in (
@@ -55,12 +58,15 @@ def register_event_handler(
 
     async def handle_event(socket_id: str, payload: object = None, *_: object) -> dict[str, Any]:
         try:
+            context.socket_event_limiter.consume_token(socket_id)
             principal = check_role((await server.get_session(socket_id))["principal"], role)
             await handler(socket_id, principal, event_model.model_validate(payload))
         except ValidationError as error:
             return {"ok": False, "error": build_validation_response(error.errors()).model_dump()}
         except ApiError as error:
             return {"ok": False, "error": error.response.model_dump()}
+        except TRANSIENT_ERRORS as error:
+            return {"ok": False, "error": report_transient_error(error).response.model_dump()}
         return {"ok": True}
 
     server.on(event_model.event_name, handle_event)

@@ -1,7 +1,5 @@
 from wardiya.api.sockets import register_event_handler
-from wardiya.core.clock import get_now
 from wardiya.core.context import AppContext
-from wardiya.tracking.rate_limit import TokenBucket
 from wardiya.tracking.schemas import LocationUpdateEvent
 from wardiya.tracking.tracker import Tracker
 from wardiya.users.models import Principal, Role
@@ -13,9 +11,6 @@ def register_tracking_handlers(context: AppContext, tracker: Tracker) -> None:
     async def handle_location_update(
         socket_id: str, driver: Principal, update: LocationUpdateEvent
     ) -> None:
-        socket_session = await server.get_session(socket_id)
-        bucket = socket_session.setdefault("location_bucket", TokenBucket())
-        bucket.consume_token(get_now().timestamp())
         if reply := await tracker.record_position(driver, update):
             # The socket is on this worker, so the reply need not pass through Redis.
             payload = reply.model_dump(mode="json")

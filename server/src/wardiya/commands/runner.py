@@ -7,6 +7,7 @@ from typing import TypeVar
 
 import click
 from pydantic import ValidationError
+from pydantic_settings import SettingsError
 from sqlalchemy.exc import OperationalError
 
 from wardiya.core.context import AppContext, create_context
@@ -20,8 +21,13 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
+        problems = (
+            f"{str(item['loc'][0]).upper()}: {item['msg']}" if item["loc"] else item["msg"]
+            for item in error.errors()
+        )
         raise click.ClickException("; ".join(problems)) from None
+    except SettingsError as error:
+        raise click.ClickException(f"{error}: the value must be JSON") from None
 
 
 @contextmanager

@@ -1,12 +1,31 @@
+import ssl
+
 import click
 import uvicorn
 
 from wardiya.commands.runner import load_settings, report_errors, run_with_context
 from wardiya.core.jobs import run_job
-from wardiya.core.migrations import upgrade_database
+from wardiya.core.limits import MAX_SOCKET_MESSAGE_BYTES
+from wardiya.core.logs import configure_logging
+from wardiya.core.migrations import is_schema_current, upgrade_database
 from wardiya.scheduler import JOBS
 
 _FILE_PATH = click.Path(exists=True, dir_okay=False)
+_SHUTDOWN_TIMEOUT_SEC = 10
+
+
+def _check_tls_files(certfile: str | None, keyfile: str | None) -> None:
+    if certfile is None and keyfile is None:
+        return
+    if certfile is None or keyfile is None:
+        raise click.ClickException("--ssl-certfile and --ssl-keyfile must be given together")
+    try:
+        ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER).load_cert_chain(certfile, keyfile)
+    except ssl.SSLError:
+        raise click.ClickException(
+            f"--ssl-certfile={certfile} and --ssl-keyfile={keyfile} are not a PEM certificate "
+            "and its key"
+        ) from None
 
 
 @click.command("migrate")
@@ -18,7 +37,7 @@ def migrate_database() -> None:
 
 @click.command("serve")
 @click.option("--host", default="127.0.0.1", show_default=True)
-@click.option("--port", default=8443, show_default=True)
+@click.option("--port", default=8443, show_default=True, type=click.IntRange(1, 65535))
 @click.option("--workers", default=1, show_default=True, type=click.IntRange(min=1))
 @click.option("--ssl-certfile", type=_FILE_PATH)
 @click.option("--ssl-keyfile", type=_FILE_PATH)
@@ -29,6 +48,13 @@ def serve_api(
     settings = load_settings()
     if workers > 1 and settings.redis_url is None:
         raise click.ClickException(f"--workers={workers} requires REDIS_URL")
+    _check_tls_files(ssl_certfile, ssl_keyfile)
+    with report_errors():
+        if not is_schema_current(settings.database_url):
+            raise click.ClickException(
+                "The database does not have this release's schema. Run: wardiya migrate"
+            )
+    configure_logging()
     uvicorn.run(
         "wardiya.main:create_app",
         factory=True,
@@ -37,9 +63,13 @@ def serve_api(
         workers=workers,
         ssl_certfile=ssl_certfile,
         ssl_keyfile=ssl_keyfile,
-        # Query strings contain account references.
+        log_config=None,
+        # Paths and query strings contain account references.
         access_log=False,
         ws_per_message_deflate=False,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        # Buffered positions are stored after the last request, which must not wait forever.
+        timeout_graceful_shutdown=_SHUTDOWN_TIMEOUT_SEC,
     )
 
 
@@ -47,6 +77,7 @@ def serve_api(
 @click.argument("name", type=click.Choice(sorted(JOBS)))
 def run_named_job(name: str) -> None:
     """Run one of the periodic jobs once."""
+    configure_logging()
     run_with_context(lambda context: run_job(context, JOBS[name]))
 
 

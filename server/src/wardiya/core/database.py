@@ -5,10 +5,11 @@ from contextlib import asynccontextmanager
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import URL, make_url
+import structlog
+from sqlalchemy import URL, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 
-from wardiya.core.errors import NotFoundError
+from wardiya.core.errors import NotFoundError, UnavailableError
 from wardiya.core.models import Entity
 from wardiya.core.realtime import Realtime, ServerEvent
 from wardiya.core.settings import Settings
@@ -16,7 +17,24 @@ from wardiya.core.settings import Settings
 EntityT = TypeVar("EntityT", bound=Entity)
 CommitAction = Callable[[Realtime], Awaitable[None]]
 
+logger = structlog.get_logger()
+
+# A lost connection, a deadlock or an exhausted pool: the same call can succeed later.
+TRANSIENT_ERRORS = (exc.InterfaceError, exc.OperationalError, exc.TimeoutError)
+
 _COMMIT_ACTIONS_KEY = "commit_actions"
+
+
+def report_transient_error(error: Exception) -> UnavailableError:
+    """Log `error` and return the error that the client receives."""
+    cause = getattr(error, "orig", error)
+    logger.warning(
+        "database_unavailable",
+        error_type=type(cause).__name__,
+        sqlstate=getattr(cause, "sqlstate", None),
+    )
+    message = "The database did not complete the request; retry it"
+    return UnavailableError("database_unavailable", message)
 
 
 def build_engine_url(database_url: str) -> URL:
@@ -30,8 +48,13 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             hide_parameters=True,
-            # JIT compilation adds over 100 ms to queries that run in a few.
-            connect_args={"options": "-c timezone=UTC -c jit=off"},
+            connect_args={
+                # JIT compilation adds over 100 ms to queries that run in a few.
+                "options": "-c timezone=UTC -c jit=off",
+                # The defaults wait minutes for a host that has stopped answering.
+                "connect_timeout": 10,
+                "tcp_user_timeout": 30_000,
+            },
         )
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self._realtime = realtime

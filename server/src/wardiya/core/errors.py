@@ -72,6 +72,13 @@ class LockedError(ApiError):
     status_code = 423
 
 
+class RateLimitedError(ApiError):
+    status_code = 429
+
+    def __init__(self, message: str) -> None:
+        super().__init__("rate_limited", message)
+
+
 class UnavailableError(ApiError):
     status_code = 503
 

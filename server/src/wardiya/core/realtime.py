@@ -1,12 +1,24 @@
 """The Socket.IO server, its rooms and the base classes of event payloads."""
 
-from collections.abc import Sequence
+import asyncio
+import logging
+from collections.abc import AsyncIterator, Sequence
 from typing import ClassVar
 from uuid import UUID
 
 import socketio
+import structlog
+from redis.asyncio import Redis
+from redis.exceptions import RedisError
 
+from wardiya.core.limits import MAX_SOCKET_MESSAGE_BYTES
 from wardiya.core.schemas import ApiModel
+
+logger = structlog.get_logger()
+
+RESUBSCRIBE_INTERVAL_SEC = 1
+# A request waits for the events that it publishes, so a silent Redis must fail quickly.
+_REDIS_OPTIONS = {"socket_timeout": 1, "socket_connect_timeout": 1}
 
 DISPATCHERS_ROOM = "dispatchers"
 DRIVERS_ROOM = "drivers"
@@ -40,21 +52,55 @@ class _TextPacket(socketio.packet.Packet):  # type: ignore[misc]
 
 
 class _LocalManager(socketio.AsyncManager):  # type: ignore[misc]
-    async def close_room(self, room: str, namespace: str) -> None:
+    async def close_room(self, room: str | None, namespace: str) -> None:
         """Disconnect the room's sockets. The Redis manager calls this on every worker."""
         for socket_id, _ in list(self.get_participants(namespace, room)):
             await self.server.disconnect(socket_id, namespace, ignore_queue=True)
 
 
 class _RedisManager(socketio.AsyncRedisManager, _LocalManager):  # type: ignore[misc]
-    pass
+    async def _listen(self) -> AsyncIterator[bytes]:
+        """Yield the other workers' messages, and disconnect every socket after an outage.
+
+        Redis keeps no message for an absent subscriber. A phone that reconnects is authenticated
+        again and refetches its data, which replaces the missed revocations and events.
+        """
+        has_missed_messages = False
+        while True:
+            try:
+                async with (
+                    Redis.from_url(self.redis_url, socket_keepalive=True) as client,
+                    client.pubsub() as subscription,
+                ):
+                    await subscription.subscribe(self.channel)
+                    async for message in subscription.listen():
+                        if message["type"] == "message":
+                            yield message["data"]
+                            continue
+                        if has_missed_messages:
+                            logger.info("redis_resubscribed")
+                            await _LocalManager.close_room(self, None, "/")
+                        # redis-py can reconnect by itself, which only a second confirmation shows.
+                        has_missed_messages = True
+            except RedisError as error:
+                logger.warning("redis_unavailable", error_type=type(error).__name__)
+                has_missed_messages = True
+                await asyncio.sleep(RESUBSCRIBE_INTERVAL_SEC)
 
 
 class Realtime:
     def __init__(self, redis_url: str | None) -> None:
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=_RedisManager(redis_url) if redis_url else _LocalManager(),
+            client_manager=(
+                _RedisManager(redis_url, redis_options=_REDIS_OPTIONS)
+                if redis_url
+                else _LocalManager()
+            ),
+            max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
+            # Without loggers, the libraries add handlers that write plain text.
+            logger=logging.getLogger("socketio"),
+            engineio_logger=logging.getLogger("engineio"),
             serializer=_TextPacket,
             transports=["websocket"],
             # The handshake carries a token and no cookie, so the Origin header grants nothing.

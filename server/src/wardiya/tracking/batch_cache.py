@@ -1,7 +1,6 @@
 """A per-process cache whose concurrent misses share one query."""
 
 import asyncio
-import logging
 from collections.abc import Awaitable, Callable, Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -9,6 +8,7 @@ from itertools import islice
 from typing import Generic, TypeVar
 from uuid import UUID
 
+import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
 from wardiya.core.clock import get_now
@@ -16,7 +16,7 @@ from wardiya.core.errors import UnavailableError
 
 ValueT = TypeVar("ValueT")
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger()
 
 IDLE_TIMEOUT = timedelta(minutes=5)
 BATCH_DELAY_SEC = 0.02
@@ -93,7 +93,9 @@ class BatchCache(Generic[ValueT]):
                 await self._load_batch(keys)
                 has_loaded = True
             except (SQLAlchemyError, TimeoutError) as error:
-                logger.warning("Could not load key_count=%d: %s", len(keys), type(error).__name__)
+                logger.warning(
+                    "cache_load_failed", key_count=len(keys), error_type=type(error).__name__
+                )
             finally:
                 for key in keys:
                     self._pending_loads.pop(key).set_result(has_loaded)

@@ -1,17 +1,15 @@
 """Positions that wait to be stored, and the statement that stores them."""
 
-import logging
 from collections import deque
 
+import structlog
 from pydantic_core import to_json
 from sqlalchemy import text
-from sqlalchemy.exc import InterfaceError, OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from wardiya.core.database import Database
+from wardiya.core.database import TRANSIENT_ERRORS, Database
 from wardiya.tracking.schemas import BoardPosition
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger()
 
 MAX_BUFFERED_COUNT = 100_000
 BATCH_SIZE = 2000
@@ -88,11 +86,11 @@ class PositionBuffer:
                 async with self._database.begin_transaction() as session:
                     parameters = {"positions": f"[{b','.join(batch).decode()}]"}
                     await session.execute(_STORE_POSITIONS, parameters)
-            except (InterfaceError, OperationalError, PoolTimeoutError) as error:
+            except TRANSIENT_ERRORS as error:
                 self._positions.extend(batch)
                 logger.warning(
-                    "Could not store position_count=%d: %s",
-                    len(self._positions),
-                    type(error).__name__,
+                    "position_flush_failed",
+                    position_count=len(self._positions),
+                    error_type=type(error).__name__,
                 )
                 return

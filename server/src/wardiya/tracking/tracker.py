@@ -1,11 +1,12 @@
 """The path of a position update. It reads cached trips and writes in batches."""
 
 import asyncio
-import logging
 from collections.abc import AsyncIterator, Awaitable, Callable, Collection
 from contextlib import asynccontextmanager, suppress
 from datetime import datetime, timedelta
 from uuid import UUID
+
+import structlog
 
 from wardiya.core.clock import get_now
 from wardiya.core.context import AppContext
@@ -21,7 +22,7 @@ from wardiya.trips.events import TripUpdatedEvent
 from wardiya.trips.models import TripStatus
 from wardiya.users.models import Principal
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger()
 
 FLUSH_INTERVAL_SEC = 1
 EVICTION_INTERVAL_SEC = 60
@@ -155,7 +156,7 @@ class Tracker:
             try:
                 await action()
             except Exception:
-                logger.exception("action=%s failed", action.__name__)
+                logger.exception("tracker_action_failed", action=action.__name__)
 
     @asynccontextmanager
     async def run_background_tasks(self) -> AsyncIterator[None]:
