@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useNowMs } from '../../../core';
 import {
@@ -18,6 +19,8 @@ import { findNextStopEvent, findOpenTrip } from '../../trip';
 
 // More segments than this would be too narrow to read.
 const MAX_SEGMENT_COUNT = 16;
+// Below this width, the hours at display size leave no room for the bus beside them.
+const MIN_DISPLAY_WIDTH = 385;
 
 function calculateTripProgress(trip: Trip): number {
   if (trip.status !== 'running') {
@@ -89,6 +92,7 @@ export function ShiftCardHeader({
   const styles = useStyles();
   const { t } = useTranslation(['today', 'common']);
   const format = useFormatters();
+  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_WIDTH;
   const [tripCaption, timeCaption] = useCaptions(shift);
   const isActive = shift.status === 'active';
   return (
@@ -100,7 +104,7 @@ export function ShiftCardHeader({
       <Row gap={10}>
         <RouteBadge route={shift.route} />
         <AppText
-          variant="subheading"
+          variant={isNarrow ? 'title' : 'subheading'}
           weight="semibold"
           color="onNavy"
           numberOfLines={2}
@@ -111,7 +115,11 @@ export function ShiftCardHeader({
         <ShiftStatusChip status={shift.status} />
       </Row>
       <Row justify="space-between" style={styles.wrapping}>
-        <AppText variant="display" color="onNavy" maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant={isNarrow ? 'heading' : 'display'}
+          color="onNavy"
+          maxFontSizeMultiplier={1.3}
+        >
           {format.formatTimeRange(shift.plannedStart, shift.plannedEnd)}
         </AppText>
         <Row gap={SPACING.xs}>
