@@ -1,20 +1,8 @@
 import type { ApiClient, Schemas } from '../../src/core/api/api.interface';
 import { test } from '../support/fixtures';
-import type { Phone } from '../support/phone';
 import { DRIVER_STAFF_ID, planShift } from '../support/scenarios';
 
 type Shift = Schemas['ShiftDetailResponse'];
-
-async function pressKey(phone: Phone, key: string): Promise<void> {
-  await phone.getButton(await phone.translateKey(key)).click();
-}
-
-async function waitForKey(phone: Phone, key: string): Promise<void> {
-  await phone
-    .getText(await phone.translateKey(key))
-    .first()
-    .waitFor();
-}
 
 async function fetchCurrentShift(driverApi: ApiClient): Promise<Shift> {
   return (await driverApi.get('/shifts/today')).shift as Shift;
@@ -71,36 +59,36 @@ test('a working day', async ({ phone, server, dispatcherApi }) => {
   await server.postControl('seed');
   const driverApi = await server.createClient(DRIVER_STAFF_ID);
   await phone.signIn(DRIVER_STAFF_ID);
-  await waitForKey(phone, 'today:startShift');
+  await phone.waitForKey('today:startShift');
   await phone.saveScreenshot('today-ready');
 
   const seededShift = await fetchCurrentShift(driverApi);
   const shift = await moveShift(dispatcherApi, seededShift, -58);
   await driveUntilNow(driverApi, shift);
-  await waitForKey(phone, 'today:continueTrip');
+  await phone.waitForKey('today:continueTrip');
   await phone.restartApp();
-  await waitForKey(phone, 'today:continueTrip');
+  await phone.waitForKey('today:continueTrip');
   await phone.saveScreenshot('today-active');
 
   await phone.getText(await phone.translateKey('shift:status.active')).click();
-  await waitForKey(phone, 'trip:status.running');
+  await phone.waitForKey('trip:status.running');
   await phone.saveScreenshot('shift-detail');
 
-  await pressKey(phone, 'common:actions.back');
+  await phone.pressKey('common:actions.back');
   await phone.setAirplaneMode(true);
-  await pressKey(phone, 'today:endShift');
-  await waitForKey(phone, 'today:end.title');
+  await phone.pressKey('today:endShift');
+  await phone.waitForKey('today:end.title');
   await phone.saveScreenshot('today-end-confirmation');
 
-  await pressKey(phone, 'today:end.confirm');
-  await waitForKey(phone, 'today:summary.cashToHandIn');
+  await phone.pressKey('today:end.confirm');
+  await phone.waitForKey('today:summary.cashToHandIn');
   await phone.saveScreenshot('shift-summary-offline');
 
   await phone.setAirplaneMode(false);
-  await waitForKey(phone, 'today:summary.allSent');
+  await phone.waitForKey('today:summary.allSent');
   await phone.saveScreenshot('shift-summary');
 
-  await pressKey(phone, 'common:actions.done');
+  await phone.pressKey('common:actions.done');
   await phone.saveScreenshot('today-after-shift');
 });
 
@@ -108,13 +96,13 @@ test('before a shift', async ({ phone, dispatcherApi }) => {
   const shift = await planShift(dispatcherApi, { startsInMinutes: 45 });
   await phone.setPermission('notifications', 'denied');
   await phone.signIn(DRIVER_STAFF_ID);
-  await waitForKey(phone, 'shift:status.assigned');
+  await phone.waitForKey('shift:status.assigned');
   await phone.saveScreenshot('today-too-early');
 
   await dispatcherApi.post('/shifts/{shift_id}/cancel', {
     path: { shift_id: shift.id },
   });
-  await waitForKey(phone, 'today:empty.title');
+  await phone.waitForKey('today:empty.title');
   await phone.saveScreenshot('today-cancelled');
 });
 
@@ -125,13 +113,13 @@ test('between trips, and a shift that cannot load', async ({
   await planShift(dispatcherApi, { startsInMinutes: 10 });
   await phone.page.route('**/shifts/today', route => route.abort());
   await phone.signIn(DRIVER_STAFF_ID);
-  await waitForKey(phone, 'common:actions.retry');
+  await phone.waitForKey('common:actions.retry');
   await phone.saveScreenshot('today-error');
 
   await phone.page.unroute('**/shifts/today');
   await phone.setPermission('location', 'denied');
   await phone.restartApp();
-  await pressKey(phone, 'today:startShift');
-  await waitForKey(phone, 'today:endShift');
+  await phone.pressKey('today:startShift');
+  await phone.waitForKey('today:endShift');
   await phone.saveScreenshot('today-between-trips');
 });

@@ -82,7 +82,9 @@ it('names the trips that End shift would cancel', async () => {
 
   await pressButton('End shift');
 
-  expect(screen.getByText(/1 remaining trip will be cancelled/)).toBeTruthy();
+  expect(
+    await screen.findByText(/1 remaining trip will be cancelled/),
+  ).toBeOnTheScreen();
 });
 
 it('shows the cash to hand in and the unsent items of a shift ended offline', async () => {
