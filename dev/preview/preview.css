@@ -48,7 +48,7 @@ textarea {
   width: 390px;
   height: min(844px, 94vh);
   border: 8px solid #0f172a;
-  border-radius: 36px;
+  border-radius: 24px;
 }
 #panel {
   width: 320px;

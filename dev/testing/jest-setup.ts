@@ -19,9 +19,9 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });
 
 // React Query arms a garbage collection timer even for a query that has left the cache.
-timeoutManager.setTimeoutProvider({
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: timer => clearTimeout(timer as number),
+  clearTimeout: timer => clearTimeout(timer),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs),
-  clearInterval: timer => clearInterval(timer as number),
+  clearInterval: timer => clearInterval(timer),
 });

@@ -1,15 +1,10 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type { ApiClient } from '../../src/core/api/api.interface';
-import type { Language } from '../../src/platform';
-import { Phone } from './phone';
+import { Phone, type Display } from './phone';
 import { startServer, type TestServer } from './server';
 
-export interface AppOptions {
-  language: Language;
-}
-
-interface TestFixtures extends AppOptions {
+interface TestFixtures extends Display {
   /** Starts each test with an empty database and one dispatcher. */
   server: TestServer;
   dispatcherApi: ApiClient;
@@ -22,14 +17,14 @@ interface TestFixtures extends AppOptions {
 async function providePhone(
   page: Page,
   server: TestServer,
-  language: Language,
+  display: Display,
   provide: (phone: Phone) => Promise<void>,
 ): Promise<void> {
   const uncaughtErrors: string[] = [];
   page.on('pageerror', error =>
     uncaughtErrors.push(error.stack ?? error.message),
   );
-  const phone = new Phone(page, language);
+  const phone = new Phone(page, display);
   await phone
     .launchApp(server.url)
     .finally(() => expect(uncaughtErrors).toEqual([]));
@@ -41,6 +36,7 @@ async function providePhone(
 export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
   {
     language: ['en', { option: true }],
+    fontScale: [1, { option: true }],
     workerServer: [
       async ({}, provide) => {
         const server = await startServer();
@@ -55,10 +51,15 @@ export const test = baseTest.extend<TestFixtures, { workerServer: TestServer }>(
     },
     dispatcherApi: async ({ server }, provide) =>
       provide(await server.createClient()),
-    phone: ({ page, server, language }, provide) =>
-      providePhone(page, server, language, provide),
-    otherPhone: async ({ browser, server, language }, provide) =>
-      providePhone(await browser.newPage(), server, language, provide),
+    phone: ({ page, server, language, fontScale }, provide) =>
+      providePhone(page, server, { language, fontScale }, provide),
+    otherPhone: async ({ browser, server, language, fontScale }, provide) =>
+      providePhone(
+        await browser.newPage(),
+        server,
+        { language, fontScale },
+        provide,
+      ),
   },
 );
 

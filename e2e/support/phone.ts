@@ -13,9 +13,28 @@ import type {
 const SCREENSHOT_DIRECTORY = resolve(__dirname, '../../screenshots');
 const SAFE_AREA_INSETS = { top: 24, bottom: 16 };
 
+export interface Display {
+  language: Language;
+  /** The system's text size, applied to screenshots. */
+  fontScale: number;
+}
+
+/** Runs in the page. A browser has no system text size, so this enlarges each text element. */
+function scaleText(fontScale: number): void {
+  const selector = '[dir=auto]:not([data-scaled])';
+  for (const element of document.querySelectorAll<HTMLElement>(selector)) {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    if (fontFamily.includes('IBMPlex')) {
+      element.dataset.scaled = '';
+      element.style.fontSize = `${parseFloat(fontSize) * fontScale}px`;
+      element.style.lineHeight = `${parseFloat(lineHeight) * fontScale}px`;
+    }
+  }
+}
+
 /** One running app, operated as its user and the control panel would. */
 export class Phone {
-  constructor(readonly page: Page, readonly language: Language) {}
+  constructor(readonly page: Page, readonly display: Display) {}
 
   async launchApp(serverUrl: string): Promise<void> {
     const session = await this.page.context().newCDPSession(this.page);
@@ -24,7 +43,7 @@ export class Phone {
     });
     await this.page.goto(`${process.env.PREVIEW_URL}?server=${serverUrl}`);
     await expect(this.getButton('Sign in')).toBeVisible();
-    if (this.language === 'ar') {
+    if (this.display.language === 'ar') {
       await this.getButton('العربية').click();
     }
   }
@@ -116,6 +135,10 @@ export class Phone {
   async saveScreenshot(name: string): Promise<void> {
     await this.page.evaluate(() => document.fonts.ready);
     await this.page.waitForTimeout(400);
+    if (this.display.fontScale !== 1) {
+      await this.page.evaluate(scaleText, this.display.fontScale);
+      await this.page.waitForTimeout(300);
+    }
     const directory = resolve(SCREENSHOT_DIRECTORY, test.info().project.name);
     await this.page.screenshot({ path: resolve(directory, `${name}.png`) });
   }

@@ -1,11 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, View, type RefreshControlProps } from 'react-native';
 import {
-  RefreshControl,
-  ScrollView,
-  View,
-  type RefreshControlProps,
-} from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTabScreen } from '../navigation/tab-screen.hook';
@@ -13,6 +11,9 @@ import { SPACING } from '../theme/theme';
 import { createStyles, useTheme } from '../theme/theme.context';
 import { AppBar, type AppBarProps } from './app-bar.component';
 import { SyncBanner } from './sync-banner.component';
+
+// The focused field must clear the footer, which rides on the keyboard.
+const FOOTER_CLEARANCE = 104;
 
 interface ScreenProps extends AppBarProps {
   /** A `ScrollContent`, a `PagedList`, or a view that fills the screen. */
@@ -85,13 +86,14 @@ export function ScrollContent({
   onRefresh,
 }: ScrollContentProps): ReactElement {
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      bottomOffset={FOOTER_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={useStyles().content}
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 
