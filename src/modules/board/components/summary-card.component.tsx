@@ -42,7 +42,7 @@ export function SummaryCard({
         />
         <Touchable
           aria-label={`${t('summary.openReports')}: ${openReportCount}`}
-          onPress={() => openTab(navigation, 'Inbox')}
+          onPress={() => openTab(navigation, 'Inbox', { tab: 'reports' })}
           style={styles.reports}
         >
           <Statistic
