@@ -7,7 +7,7 @@ const TILE_SIZE_PT = 256;
 const MAX_CLUSTER_ZOOM = 17;
 // A small fleet is clustered only where markers overlap. A large one also to limit their number.
 const SMALL_FLEET_SIZE = 60;
-const SMALL_FLEET_RADIUS_PT = 20;
+const SMALL_FLEET_RADIUS_PT = 26;
 const LARGE_FLEET_RADIUS_PT = 60;
 
 export interface BusCluster {

@@ -9,7 +9,7 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../../../core';
 import {
@@ -37,6 +37,7 @@ const MAX_LINE_COUNT = 12;
 const INITIAL_ZOOM = 13;
 const CLUSTER_ZOOM_STEP = 2;
 const CAMERA_DURATION_MS = 300;
+const CARD_HEIGHT_SHARE = 0.25;
 const FIT_MARGIN_PT = 20;
 
 interface FleetMapProps {
@@ -57,6 +58,7 @@ export function FleetMap({
   const styles = useStyles();
   const { scheme } = useTheme();
   const { t } = useTranslation('board');
+  const height = useWindowDimensions().height * CARD_HEIGHT_SHARE;
   const mapRef = useRef<MapHandle>(null);
   const [isReady, setIsReady] = useState(false);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -105,7 +107,7 @@ export function FleetMap({
     return null;
   }
   return (
-    <View style={onExpand ? styles.card : styles.full}>
+    <View style={onExpand ? [styles.card, { height }] : styles.full}>
       <MapView
         ref={mapRef}
         initialCamera={{
@@ -147,7 +149,6 @@ export function FleetMap({
 const useStyles = createStyles(({ colors }) => ({
   full: { flex: 1 },
   card: {
-    height: 220,
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: RADIUS.card,
