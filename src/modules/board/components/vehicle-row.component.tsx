@@ -5,7 +5,7 @@ import type { BoardEntry } from '../board.interface';
 import { useEntryText } from '../hooks/entry-text.hook';
 import { VehicleStatusChip } from './vehicle-status-chip.component';
 
-export const VehicleRow = memo(function VehicleRow({
+export const VehicleRow = memo(function MemoizedVehicleRow({
   entry,
 }: {
   entry: BoardEntry;

@@ -20,7 +20,7 @@ interface BusMarkerProps {
   onPress?(shiftId: string): void;
 }
 
-export const BusMarker = memo(function BusMarker({
+export const BusMarker = memo(function MemoizedBusMarker({
   entry,
   onPress,
 }: BusMarkerProps): ReactElement {
@@ -56,7 +56,7 @@ interface ClusterMarkerProps extends Omit<BusCluster, 'key'> {
   onPress(coordinate: Coordinate): void;
 }
 
-export const ClusterMarker = memo(function ClusterMarker({
+export const ClusterMarker = memo(function MemoizedClusterMarker({
   lat,
   lng,
   busCount,

@@ -7,7 +7,7 @@ export function decodeCoordinates(polyline: string): Coordinate[] {
   return decode(polyline).map(([lat, lng]) => ({ lat, lng }));
 }
 
-export const RouteLine = memo(function RouteLine({
+export const RouteLine = memo(function MemoizedRouteLine({
   polyline,
   color,
 }: {
