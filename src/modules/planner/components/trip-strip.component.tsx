@@ -80,10 +80,14 @@ export function TripStrip({ trips, route }: TripStripProps): ReactElement {
 const styles = StyleSheet.create({
   strip: {
     flexWrap: 'wrap',
-    rowGap: SPACING.sm,
+    marginBottom: -SPACING.sm,
     marginHorizontal: -CELL_INSET,
   },
-  cell: { width: '16.66%', paddingHorizontal: CELL_INSET },
+  cell: {
+    width: '16.66%',
+    paddingHorizontal: CELL_INSET,
+    marginBottom: SPACING.sm,
+  },
   bar: {
     height: 26,
     alignItems: 'center',

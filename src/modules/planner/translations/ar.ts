@@ -5,7 +5,7 @@ export const ar: ArabicTranslations<typeof en> = {
   tab: 'الورديات',
   planShift: 'تخطيط وردية',
   list: {
-    search: 'السائق أو الحافلة أو الخط',
+    search: 'السائق أو الحافلة أو رمز الخط',
     closeSearch: 'إغلاق البحث',
     all: 'الكل',
     flagged: 'للمراجعة',

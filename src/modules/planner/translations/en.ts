@@ -2,7 +2,7 @@ export const en = {
   tab: 'Shifts',
   planShift: 'Plan a shift',
   list: {
-    search: 'Driver, bus or route',
+    search: 'Driver, bus or route code',
     closeSearch: 'Close search',
     all: 'All',
     flagged: 'Flagged',

@@ -76,6 +76,7 @@ export function ShiftsScreen(): ReactElement {
     >
       <PagedList
         query={viewModel.query}
+        onRefresh={viewModel.refreshDay}
         getKey={shift => shift.id}
         renderRow={shift => <ShiftRow shift={shift} listDay={day} />}
         empty={viewModel.search ? <NoResults /> : emptyState}

@@ -38,10 +38,10 @@ export function useShiftsViewModel() {
   const query = useInfiniteQuery(
     buildDayShiftsQuery(services, { date: day, search, status }),
   );
-  const counts = useQuery({
+  const { data: counts, refetch: refetchCounts } = useQuery({
     ...buildShiftCountsQuery(services, { date: day, search }),
     placeholderData: keepPreviousData,
-  }).data;
+  });
 
   return {
     query,
@@ -56,6 +56,7 @@ export function useShiftsViewModel() {
     isSearching,
     search,
     setSearchText,
+    refreshDay: () => Promise.all([query.refetch(), refetchCounts()]),
     toggleSearch: () => setIsSearching(!isSearching),
     // Today is stored as no day, so that the tab follows the date past midnight.
     selectDay: (newDay: Day) =>
