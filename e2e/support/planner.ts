@@ -1,4 +1,4 @@
-import { test, type Locator } from '@playwright/test';
+import { test } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 
@@ -6,14 +6,9 @@ import type { Phone } from './phone';
 
 const PHOTO_SIZE_PX = 64;
 
-/** The last button whose name contains the text of `key`: a sheet's, when one is open. */
-export async function findButton(phone: Phone, key: string): Promise<Locator> {
-  const name = await phone.translateKey(key);
-  return phone.page.getByRole('button', { name }).last();
-}
-
-export async function pressButton(phone: Phone, key: string): Promise<void> {
-  await (await findButton(phone, key)).click();
+/** Presses the first row that contains `text`. */
+export async function pressRow(phone: Phone, text: string): Promise<void> {
+  await phone.page.getByRole('button', { name: text }).first().click();
 }
 
 export async function openFleetList(
@@ -21,7 +16,10 @@ export async function openFleetList(
   list: 'vehicles' | 'drivers',
 ): Promise<void> {
   await phone.openTab(await phone.translateKey('settings:manage.title'));
-  await pressButton(phone, `settings:manage.${list}Detail`);
+  await pressRow(
+    phone,
+    await phone.translateKey(`settings:manage.${list}Detail`),
+  );
 }
 
 /** Presses the row or cell of the top sheet that contains `text`, and waits for it to close. */
@@ -40,7 +38,10 @@ export async function choosePlanRecords(
   texts: Record<'driver' | 'vehicle' | 'route', string>,
 ): Promise<void> {
   for (const [kind, text] of Object.entries(texts)) {
-    await pressButton(phone, `planner:form.choose.${kind}`);
+    await pressRow(
+      phone,
+      await phone.translateKey(`planner:form.choose.${kind}`),
+    );
     await pickFromSheet(phone, text);
   }
 }
@@ -57,16 +58,16 @@ export async function pickTime(
     const label = await phone.translateKey(`planner:pickers.${unit}`);
     await phone.page.getByRole('radio', { name: `${label} ${value}` }).click();
   }
-  await pressButton(phone, 'actions.done');
+  await phone.pressKey('actions.done');
   await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
 /** The day strip of the Shifts tab starts with yesterday. */
 export async function openTomorrow(phone: Phone): Promise<void> {
   await phone.openTab(await phone.translateKey('planner:tab'));
-  await findButton(phone, 'planner:pickers.date').then(button =>
-    button.waitFor(),
-  );
+  await phone
+    .getButton(await phone.translateKey('planner:pickers.date'))
+    .waitFor();
   await phone.page.getByRole('radio').nth(2).click();
 }
 
@@ -76,6 +77,6 @@ export async function pickPhoto(phone: Phone): Promise<void> {
   const path = test.info().outputPath('photo.png');
   writeFileSync(path, PNG.sync.write(image));
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await pressButton(phone, 'fleet:photo.add');
+  await phone.pressKey('fleet:photo.add');
   await (await fileChooser).setFiles(path);
 }

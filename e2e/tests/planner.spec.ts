@@ -8,7 +8,6 @@ import {
   pickFromSheet,
   pickPhoto,
   pickTime,
-  pressButton,
 } from '../support/planner';
 import { addStop, openRoutes } from '../support/route-editor';
 import {
@@ -85,7 +84,7 @@ test('acceptance 1: a shift planned on an empty database shows on Today as assig
   await expect(otherPhone.getText('No shift assigned today')).toBeVisible();
 
   await phone.openTab('Shifts');
-  await pressButton(phone, 'planner:planShift');
+  await phone.pressKey('planner:planShift');
   await choosePlanRecords(phone, PLAN_RECORDS);
   await phone.getField('Minutes between trips').fill('240');
   await expect(phone.getText(/^2 trips, .* no conflicts$/)).toBeVisible();
@@ -104,7 +103,7 @@ test('a repeated night shift is saved in the agency time zone', async ({
   await planShift(dispatcherApi, { startsInMinutes: 30 * 24 * 60 });
   await phone.signIn(DISPATCHER_STAFF_ID);
   await openTomorrow(phone);
-  await pressButton(phone, 'planner:planShift');
+  await phone.pressKey('planner:planShift');
   await choosePlanRecords(phone, PLAN_RECORDS);
   await pickTime(phone, 'start', '21', '30');
   await pickTime(phone, 'end', '01', '00');

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../dev/testing/factories';
 import {
   buildErrorResponse,
   type StubHandler,
 } from '../../../../dev/testing/http-stub';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 import type { Driver } from '../fleet.interface';
 
@@ -18,11 +19,6 @@ function buildDriver(overrides: Partial<Driver> = {}): Driver {
     assignedShiftCount: 0,
     ...overrides,
   };
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 function fillFields(values: Record<string, string>): void {
@@ -115,6 +111,7 @@ it('sends the new password of a reset', async () => {
   const route = 'POST /drivers/driver-1/password';
   const { http } = await openDriver(buildDriver(), { [route]: null });
   await pressButton(/Reset password/);
+  await screen.findByLabelText('New password');
   fillFields({ 'New password': 'a new password' });
 
   await pressButton('Set password');

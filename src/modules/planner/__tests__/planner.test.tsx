@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import { buildUser } from '../../../../dev/testing/factories';
 import { getLatestSocket } from '../../../../dev/testing/fake-socket';
@@ -7,6 +13,7 @@ import {
   throwTimeout,
   type StubHandler,
 } from '../../../../dev/testing/http-stub';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 import {
   buildActiveShift,
@@ -64,10 +71,9 @@ async function openShift(
   return app;
 }
 
-/** Presses the last match, which is a sheet's when one is open. */
-async function pressButton(name: string | RegExp): Promise<void> {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons[buttons.length - 1]));
+async function confirmSheet(title: string, label: string): Promise<void> {
+  const sheet = within(await screen.findByLabelText(title));
+  fireEvent.press(sheet.getByRole('button', { name: label }));
 }
 
 describe('planner', () => {
@@ -149,8 +155,7 @@ describe('shift screen', () => {
     });
 
     await pressButton('Cancel shift');
-    await screen.findByText('Cancel this shift?');
-    await pressButton('Cancel shift');
+    await confirmSheet('Cancel this shift?', 'Cancel shift');
 
     expect(await screen.findByText(/already started/)).toBeOnTheScreen();
   });
@@ -165,8 +170,7 @@ describe('shift screen', () => {
 
     await pressButton('Change vehicle');
     await pressButton(/Bus 1877/);
-    await screen.findByText('Change to Bus 1877?');
-    await pressButton('Change vehicle');
+    await confirmSheet('Change to Bus 1877?', 'Change vehicle');
 
     await waitFor(() =>
       expect(http.getRequests(route)[0]?.body).toEqual({ vehicleId: spare.id }),

@@ -128,7 +128,7 @@ export const ar: ArabicTranslations<typeof en> = {
     noConflicts: 'لا تعارض',
     separator: '، ',
     startOverdue: 'مضى على البداية وقت طويل: ستُعدّ هذه الوردية فائتة فورًا.',
-    conflict: 'توجد وردية أخرى لـ{{name}}: {{day}}، {{range}}، الخط {{code}}',
+    conflict: '{{name}} في وردية أخرى: {{day}}، {{range}}، الخط {{code}}',
   },
   pickers: {
     date: 'اختر التاريخ',
