@@ -14,13 +14,3 @@ export interface FleetFilter {
   freeFrom?: string;
   freeUntil?: string;
 }
-
-export interface FleetPickerProps<Item> {
-  isOpen: boolean;
-  onClose(): void;
-  /** Called after `onClose`. */
-  onSelect(item: Item): void;
-  /** Adds a filter for the records that have no shift in this period. */
-  period?: Period;
-  isInitiallyFreeOnly?: boolean;
-}

@@ -15,7 +15,7 @@ import type { Driver, FleetFilter } from '../fleet.interface';
 
 const PHOTO_TIMEOUT_MS = 60_000;
 
-type DriverFilter = FleetFilter & { role?: Role };
+export type DriverFilter = FleetFilter & { role?: Role };
 
 const driverKeys = {
   all: ['drivers'] as const,

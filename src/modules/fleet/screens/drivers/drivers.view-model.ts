@@ -1,9 +1,7 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useServices } from '../../../../core';
 import { useAppNavigation } from '../../../../shared';
-import { buildDriversQuery } from '../../repositories/driver.repository';
+import { useDrivers } from '../../hooks/fleet-lists.hook';
 
 export const DRIVER_SCOPES = ['active', 'inactive', 'dispatchers'] as const;
 
@@ -18,10 +16,7 @@ export function useDriversViewModel() {
   const [search, setSearch] = useState('');
   const [scope, setScope] = useState<(typeof DRIVER_SCOPES)[number]>('active');
   const filter = { search, ...SCOPE_FILTERS[scope] };
-  const query = useInfiniteQuery({
-    ...buildDriversQuery(useServices(), filter),
-    placeholderData: keepPreviousData,
-  });
+  const query = useDrivers(filter);
   return {
     query,
     filter,

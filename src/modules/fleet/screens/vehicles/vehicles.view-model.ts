@@ -1,9 +1,7 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useServices } from '../../../../core';
 import { useAppNavigation } from '../../../../shared';
-import { buildVehiclesQuery } from '../../repositories/vehicle.repository';
+import { useVehicles } from '../../hooks/fleet-lists.hook';
 
 export const VEHICLE_SCOPES = ['active', 'inactive'] as const;
 
@@ -12,10 +10,7 @@ export function useVehiclesViewModel() {
   const [search, setSearch] = useState('');
   const [scope, setScope] = useState<(typeof VEHICLE_SCOPES)[number]>('active');
   const filter = { search, active: scope === 'active' };
-  const query = useInfiniteQuery({
-    ...buildVehiclesQuery(useServices(), filter),
-    placeholderData: keepPreviousData,
-  });
+  const query = useVehicles(filter);
   return {
     query,
     filter,
