@@ -112,6 +112,19 @@ it('lists a refused item with its reason and syncs the others', async () => {
   ]);
 });
 
+it('lists the items of a request that is refused as a whole', async () => {
+  const app = await launchApp({
+    handlers: { 'POST /sync': buildErrorResponse(403, 'access_denied') },
+  });
+
+  await enqueueFare(app);
+  await app.services.queue.flushQueue();
+
+  expect(getUnsentItems(app)).toMatchObject([
+    { status: 'refused', error: { code: 'access_denied' } },
+  ]);
+});
+
 it('syncs while the network status says offline', async () => {
   const app = await launchApp();
   app.adapters.setConnected(false);

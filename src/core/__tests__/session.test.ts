@@ -4,8 +4,8 @@ import {
   buildErrorResponse,
   throwTimeout,
 } from '../../../dev/testing/http-stub';
-import { launchApp } from '../../../dev/testing/launch-app';
-import { observeQuery } from '..';
+import { launchApp, signInUser } from '../../../dev/testing/launch-app';
+import { observeQuery, sessionActions } from '..';
 
 const NEW_TOKENS = { accessToken: 'new-access', refreshToken: 'new-refresh' };
 
@@ -131,21 +131,60 @@ it('polls when no event arrives', async () => {
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
 
-it('restores a persisted query for its own user only', async () => {
-  const { adapters, services } = await launchApp();
-  await services.queryClient.fetchQuery({
-    queryKey: ['under-test'],
-    queryFn: async () => 'cached',
-    meta: { isPersisted: true },
-  });
-  services.stopServices();
-
-  const cachedValues = [];
-  for (const id of ['driver-2', 'driver-1']) {
-    const app = await launchApp({ adapters, user: buildUser({ id }) });
-    cachedValues.push(app.services.queryClient.getQueryData(['under-test']));
-    app.services.stopServices();
+describe('with a persisted query', () => {
+  async function launchAndCache() {
+    const app = await launchApp();
+    await app.services.queryClient.fetchQuery({
+      queryKey: ['under-test'],
+      queryFn: async () => 'cached',
+      meta: { isPersisted: true },
+    });
+    await app.services.persistor.flush();
+    return app;
   }
 
-  expect(cachedValues).toEqual([undefined, 'cached']);
+  function getCachedValue({ services }) {
+    return services.queryClient.getQueryData(['under-test']);
+  }
+
+  it('restores it after a restart', async () => {
+    const { adapters, services } = await launchAndCache();
+    services.stopServices();
+
+    expect(getCachedValue(await launchApp({ adapters, user: null }))).toBe(
+      'cached',
+    );
+  });
+
+  it('hides it from the next user', async () => {
+    const app = await launchAndCache();
+
+    await signInUser(app.services, buildUser({ id: 'driver-2' }));
+
+    expect(getCachedValue(app)).toBeUndefined();
+  });
+
+  it('removes it from the phone at sign-out', async () => {
+    const { adapters, services } = await launchAndCache();
+
+    services.store.dispatch(sessionActions.endSession({ hasExpired: false }));
+    await jest.advanceTimersByTimeAsync(10);
+
+    expect((await adapters.storage.getAllKeys()).join()).not.toContain(
+      'cache/',
+    );
+  });
+
+  it('launches without it when it cannot be read', async () => {
+    const { adapters, services } = await launchAndCache();
+    services.stopServices();
+    jest
+      .spyOn(adapters.storage, 'getMany')
+      .mockRejectedValue(new Error('row too big'));
+
+    const launch = launchApp({ adapters, user: null });
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(getUser(await launch)).not.toBeNull();
+  });
 });

@@ -59,7 +59,7 @@ export function createQueueSender(
       targetId,
       body,
     }));
-    const { results } = await api.post('/sync', { body: { items } });
+    const results = await postItems(api, items);
     const retryIndex = results.findIndex(isRetryableResult);
     const answeredResults =
       retryIndex < 0 ? results : results.slice(0, retryIndex);
@@ -139,10 +139,30 @@ export function createQueueSender(
   return flushQueue;
 }
 
+/** A final refusal of the whole request becomes the result of each of its items. */
+async function postItems(
+  api: ApiClient,
+  items: Schemas['SyncItem'][],
+): Promise<Schemas['SyncResult'][]> {
+  try {
+    return (await api.post('/sync', { body: { items } })).results;
+  } catch (error) {
+    if (!isFinalError(error) || error.status === 401) {
+      throw error;
+    }
+    const { status, code, message, details, fields } = error;
+    return items.map(() => ({
+      status,
+      record: null,
+      error: { code, message, details, fields },
+    }));
+  }
+}
+
 function isRetryableResult({ status, error }: Schemas['SyncResult']): boolean {
   return error ? new ApiError(status, error).isRetryable : false;
 }
 
-function isFinalError(error: unknown): boolean {
+function isFinalError(error: unknown): error is ApiError & { status: number } {
   return error instanceof ApiError && !error.isRetryable;
 }

@@ -1,7 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { KeyValueStorage, Unsubscribe } from '../../platform';
-import { readJsonEntries } from '../storage.util';
+import { listKeys, readJsonEntries } from '../storage.util';
 
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -36,6 +36,13 @@ export async function restoreQueries(
     }
   }
   await queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
+export async function removeStoredQueries(
+  storage: KeyValueStorage,
+  userId: string,
+): Promise<void> {
+  await storage.removeMany(await listKeys(storage, getKeyPrefix(userId)));
 }
 
 /** Stores each new value of the queries marked `meta.isPersisted`. */

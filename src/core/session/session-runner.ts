@@ -3,11 +3,17 @@ import { AppState as NativeAppState } from 'react-native';
 import type { Unsubscribe } from '../../platform';
 import type { User } from '../api/api.interface';
 import { invalidateOnEvents } from '../query/event-invalidation';
-import { persistQueries, restoreQueries } from '../query/query-persistence';
+import {
+  persistQueries,
+  removeStoredQueries,
+  restoreQueries,
+} from '../query/query-persistence';
 import type { AppServices, SessionTask } from '../services.interface';
 import { observeState } from '../state.util';
 import { retryUntilResolved } from '../timing.util';
 import { runtimeActions } from './runtime.slice';
+
+const MAX_CACHE_READ_COUNT = 3;
 
 function resumeOnSignals(services: AppServices): Unsubscribe[] {
   const { adapters, queue, realtime, store } = services;
@@ -39,12 +45,17 @@ function startUserSession(
   const controller = new AbortController();
   let stopCallbacks: Unsubscribe[] = [];
 
-  async function loadAndStart(): Promise<void> {
-    await restoreQueries(queryClient, adapters.storage, user.id);
+  let cacheReadCount = 0;
+
+  async function loadStoredData(): Promise<void> {
+    // The server can replace an unreadable cache. Nothing can replace the queue.
+    if (cacheReadCount++ < MAX_CACHE_READ_COUNT) {
+      await restoreQueries(queryClient, adapters.storage, user.id);
+    }
     await queue.loadItems(user.id, controller.signal);
   }
 
-  retryUntilResolved(loadAndStart, controller.signal).then(() => {
+  retryUntilResolved(loadStoredData, controller.signal).then(() => {
     if (controller.signal.aborted) {
       return;
     }
@@ -65,6 +76,10 @@ function startUserSession(
     stopCallbacks.forEach(stopCallback => stopCallback());
     queue.unloadItems();
     queryClient.clear();
+    if (store.getState().session.user?.id !== user.id) {
+      // Keys are per user, so a failed removal shows nothing to the next one.
+      removeStoredQueries(adapters.storage, user.id).catch(() => undefined);
+    }
   };
 }
 
