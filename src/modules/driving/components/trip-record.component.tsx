@@ -129,6 +129,6 @@ export function TripRecord({
 }
 
 const useStyles = createStyles(() => ({
-  map: { height: 190 },
+  map: { height: 220 },
   stops: { paddingVertical: SPACING.xs },
 }));

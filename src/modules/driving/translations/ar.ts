@@ -12,7 +12,7 @@ export const ar: ArabicTranslations<typeof en> = {
     mute: 'كتم الإرشادات',
     unmute: 'تشغيل صوت الإرشادات',
     report: 'الإبلاغ عن مشكلة',
-    unavailable: 'الخريطة غير متاحة. المسار والمحطات ما زالت ظاهرة.',
+    unavailable: 'الخريطة غير متاحة. اتبع خط المسار.',
   },
   traffic: {
     adds_zero: 'لا تأخير بسبب الازدحام',

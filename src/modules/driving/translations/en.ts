@@ -9,7 +9,7 @@ export const en = {
     mute: 'Mute directions',
     unmute: 'Unmute directions',
     report: 'Report a problem',
-    unavailable: 'Map unavailable. The route and stops still show.',
+    unavailable: 'Map unavailable. Follow the route line.',
   },
   traffic: {
     adds_one: 'Traffic adds {{count}} min',

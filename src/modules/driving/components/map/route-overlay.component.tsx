@@ -64,38 +64,54 @@ const LineSlice = memo(function LineSliceView({
 
 type StopAppearance = 'passed' | 'next' | 'ahead';
 
+interface StopMarkerProps extends Pick<TripStop, 'lat' | 'lng'> {
+  appearance: StopAppearance;
+  isSmall: boolean;
+}
+
 const StopMarker = memo(function StopMarkerView({
   lat,
   lng,
   appearance,
-}: Pick<TripStop, 'lat' | 'lng'> & { appearance: StopAppearance }) {
+  isSmall,
+}: StopMarkerProps) {
   const { Marker } = useAdapters().map;
   const styles = useStyles();
+  const { scheme } = useTheme();
   return (
     <Marker
       coordinate={{ lat, lng }}
-      appearanceKey={`${appearance}:${useTheme().scheme}`}
+      appearanceKey={`${appearance}:${isSmall}:${scheme}`}
     >
-      <View style={[styles.ahead, styles[appearance]]} />
+      <View
+        style={[styles.ahead, styles[appearance], isSmall && styles.small]}
+      />
     </Marker>
   );
 });
 
+interface StopMarkersProps {
+  route: TripRoute;
+  nextStopIndex: number;
+  /** Shrinks all but the next stop, for a view of the whole route. */
+  isSmall: boolean;
+}
+
 function StopMarkers({
   route,
   nextStopIndex,
-}: {
-  route: TripRoute;
-  nextStopIndex: number;
-}): ReactElement[] {
+  isSmall,
+}: StopMarkersProps): ReactElement[] {
   return route.stops.map(({ id, lat, lng }, index) => {
     const appearance = index < nextStopIndex ? 'passed' : 'ahead';
+    const isNext = index === nextStopIndex;
     return (
       <StopMarker
         key={id}
         lat={lat}
         lng={lng}
-        appearance={index === nextStopIndex ? 'next' : appearance}
+        appearance={isNext ? 'next' : appearance}
+        isSmall={isSmall && !isNext}
       />
     );
   });
@@ -115,7 +131,7 @@ export function PlannedRouteOverlay({
         color="routeLine"
         zIndex={Z_INDEX.ahead}
       />
-      <StopMarkers route={route} nextStopIndex={0} />
+      <StopMarkers isSmall route={route} nextStopIndex={0} />
     </>
   );
 }
@@ -200,7 +216,11 @@ export function RunningRouteOverlay({
           ),
       )}
       <GuideLine route={route} />
-      <StopMarkers route={route} nextStopIndex={nextStopIndex} />
+      <StopMarkers
+        route={route}
+        nextStopIndex={nextStopIndex}
+        isSmall={isThin}
+      />
     </>
   );
 }
@@ -214,6 +234,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.ink,
     backgroundColor: colors.white,
   },
-  next: { width: 24, height: 24, borderWidth: 4.5 },
+  next: { width: 22, height: 22, borderWidth: 4.5 },
+  small: { width: 10, height: 10, borderWidth: 2 },
   passed: { borderColor: colors.routeLineDriven },
 }));
