@@ -1,6 +1,6 @@
 import type { Schemas } from '../../src/core';
 import type { FakePosition } from '../fakes/location.fake';
-import { ROUTE_VERSION } from './shift-factories';
+import { addMinutes, buildActiveShift, ROUTE_VERSION } from './shift-factories';
 
 const METERS_PER_DEGREE_LAT = 110_780;
 
@@ -44,4 +44,15 @@ export function buildPosition(
     lng: 55.27,
     ...overrides,
   };
+}
+
+type Shift = Schemas['ShiftDetailResponse'];
+
+/** A shift whose first trip has been running on `GUIDED_ROUTE_VERSION` for 6 minutes. */
+export function buildRunningShift(overrides: Partial<Shift> = {}): Shift {
+  return buildActiveShift({
+    plannedStart: addMinutes(Date.now(), -6),
+    routeVersions: [GUIDED_ROUTE_VERSION],
+    ...overrides,
+  });
 }

@@ -6,10 +6,6 @@ import { DRIVER_STAFF_ID, startFirstTrip, STOPS } from '../support/scenarios';
 
 const STEP_M = 45;
 
-async function pressButton(phone: Phone, key: string, values?: object): Promise<void> {
-  await phone.getButton(await phone.translateKey(key, values)).last().click();
-}
-
 /** Returns a function that drives from the previous distance to `endM`. */
 function createBus(phone: Phone, version: Schemas['RouteVersionResponse']): (endM: number) => Promise<void> {
   const line = decodeRouteLine(version.polyline);
@@ -49,15 +45,15 @@ test('trip', async ({ phone, server, dispatcherApi }) => {
   await phone.setPermission('location', 'undetermined');
   await phone.signIn(DRIVER_STAFF_ID);
 
-  await pressButton(phone, 'today:startShift');
-  await phone.getText(await phone.translateKey('guidance:disclosure.title')).waitFor();
+  await phone.pressKey('today:startShift');
+  await phone.waitForKey('guidance:disclosure.title');
   await phone.saveScreenshot('trip-location-disclosure');
-  await pressButton(phone, 'guidance:disclosure.accept');
-  await pressButton(phone, 'today:openTrip', { seq: 1 });
+  await phone.pressKey('guidance:disclosure.accept');
+  await phone.pressKey('today:openTrip', { seq: 1 });
   await driveTo(0);
   await phone.saveScreenshot('trip-countdown');
 
-  await pressButton(phone, 'driving:departure.start');
+  await phone.pressKey('driving:departure.start');
   await phone.getButton(await phone.translateKey('driving:counts.add.boarded')).click({ clickCount: 12 });
   await phone.saveScreenshot('trip-first-stop');
   await driveTo(version.stops[1]!.distanceM - 260);
@@ -67,16 +63,16 @@ test('trip', async ({ phone, server, dispatcherApi }) => {
   await deliverTraffic(phone, shift!.trips[0]!);
   await phone.saveScreenshot('trip-traffic');
 
-  await pressButton(phone, 'driving:map.overview');
+  await phone.pressKey('driving:map.overview');
   await phone.page.waitForTimeout(700);
   await phone.saveScreenshot('trip-overview');
-  await pressButton(phone, 'driving:map.recenter');
+  await phone.pressKey('driving:map.recenter');
 
   await driveTo(version.stops[2]!.distanceM + 150);
   await phone.getText(await phone.translateKey('driving:nextStop.label', { number: 4, total: version.stops.length })).click();
   await phone.page.getByRole('dialog').getByRole('button', { expanded: false }).nth(1).click();
   await phone.saveScreenshot('trip-stop-list');
-  await pressButton(phone, 'actions.close');
+  await phone.pressKey('actions.close');
 
   await phone.setAirplaneMode(true);
   await phone.saveScreenshot('trip-offline');
@@ -95,13 +91,13 @@ test('trip', async ({ phone, server, dispatcherApi }) => {
   await phone.page.waitForTimeout(2_000);
   await phone.saveScreenshot('trip-off-route');
 
-  await pressButton(phone, 'driving:end.action');
+  await phone.pressKey('driving:end.action');
   await phone.saveScreenshot('trip-end-early');
-  await pressButton(phone, 'driving:end.action');
+  await phone.pressKey('driving:end.action');
   await phone.getButton(await phone.translateKey('driving:departure.start')).waitFor();
   await phone.saveScreenshot('trip-next');
 
-  await pressButton(phone, 'actions.back');
+  await phone.pressKey('actions.back');
   await phone.getText(version.route.code).first().click();
   await phone.page.getByRole('button').filter({ hasText: await phone.translateKey('trip:status.completed') }).first().click();
   await phone.page.waitForTimeout(700);
@@ -112,8 +108,8 @@ test('trip without GPS, map or location', async ({ phone, server }) => {
   await startFirstTrip(server, { startsInMinutes: -3 });
   await phone.page.evaluate(() => window.preview.setHasTiles(false));
   await phone.signIn(DRIVER_STAFF_ID);
-  await pressButton(phone, 'today:continueTrip');
-  await phone.getText(await phone.translateKey('driving:map.unavailable')).waitFor();
+  await phone.pressKey('today:continueTrip');
+  await phone.waitForKey('driving:map.unavailable');
   await phone.page.evaluate(() => window.preview.services.store.dispatch({ type: 'guidance/clearFix', payload: 'lost' }));
   await phone.saveScreenshot('trip-no-gps-no-map');
 
@@ -125,7 +121,7 @@ test('trip without GPS, map or location', async ({ phone, server }) => {
   await phone.setPermission('location', 'denied');
   await phone.saveScreenshot('trip-location-denied');
 
-  await pressButton(phone, 'driving:nextStop.arrived');
+  await phone.pressKey('driving:nextStop.arrived');
   await phone.getButton(await phone.translateKey('driving:counts.add.boarded')).click({ clickCount: 62 });
   await phone.saveScreenshot('trip-over-capacity');
 });

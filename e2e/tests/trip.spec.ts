@@ -96,3 +96,27 @@ test('acceptance check 10: with location denied, Trip prompts and the manual arr
     )
     .toBeTruthy();
 });
+
+test("the phone's position reaches the server and is answered with a prediction", async ({
+  phone,
+  server,
+}) => {
+  await startFirstTrip(server);
+  await phone.signIn(DRIVER_STAFF_ID);
+  const prediction = phone.page.evaluate(
+    () =>
+      new Promise(resolve =>
+        window.preview.services.realtime.onEvent(
+          'trip:updated',
+          event => event.prediction && resolve(event.prediction),
+        ),
+      ),
+  );
+
+  await phone.setPosition({
+    lat: STOPS[0].lat + 5 * LAT_DEGREES_PER_30_M,
+    lng: STOPS[0].lng,
+  });
+
+  expect(await prediction).toMatchObject({ stops: [{}, {}] });
+});

@@ -5,7 +5,7 @@ export { guidanceModule } from './guidance.module';
 export { useDirection } from './hooks/direction.hook';
 export { useLocationAccess } from './hooks/location-access.hook';
 export { useIsBusMoving } from './hooks/motion.hook';
-export { getLastFix, isBusMoving } from './services/motion.service';
+export { isBusMoving } from './services/motion.service';
 export * from './store/guidance.selector';
 export { guidanceReducer } from './store/guidance.slice';
 export {
@@ -13,7 +13,6 @@ export {
   tripProgressReducer,
 } from './store/trip-progress.slice';
 export * from './utils/estimate.util';
-export { calculateGeodesicDistance } from './utils/plane.util';
 export { isOffLine } from './utils/progress.util';
 export {
   getCoordinateAt,

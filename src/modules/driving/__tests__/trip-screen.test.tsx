@@ -1,82 +1,29 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { FakePosition } from '../../../../dev/fakes/location.fake';
 import {
   buildPosition,
+  buildRunningShift,
   GUIDED_ROUTE_VERSION,
 } from '../../../../dev/testing/driving-factories';
-import { getLatestSocket } from '../../../../dev/testing/fake-socket';
 import { createTestAdapters } from '../../../../dev/testing/launch-app';
 import { pressButton } from '../../../../dev/testing/press-button';
-import {
-  renderApp,
-  type RenderedApp,
-} from '../../../../dev/testing/render-app';
 import {
   addMinutes,
   buildActiveShift,
   buildShift,
-  buildToday,
 } from '../../../../dev/testing/shift-factories';
 import { selectProgress } from '../../guidance';
 import { guidanceActions } from '../../guidance/store/guidance.slice';
 import { lightColors } from '../../../shared';
-import type { Shift } from '../../shift';
 import * as countSteppers from '../components/stops/count-steppers.component';
 import * as stopList from '../components/stops/stop-list.component';
 import * as mapAvailability from '../hooks/map-availability.hook';
-
-const TRIP_ID = 'shift-1-trip-1';
-
-function buildRunningShift(overrides: Partial<Shift> = {}): Shift {
-  return buildActiveShift({
-    plannedStart: addMinutes(Date.now(), -6),
-    routeVersions: [GUIDED_ROUTE_VERSION],
-    ...overrides,
-  });
-}
-
-async function openTrip(
-  shift = buildRunningShift(),
-  adapters = createTestAdapters(),
-): Promise<RenderedApp> {
-  const app = await renderApp({
-    adapters,
-    handlers: { 'GET /shifts/today': buildToday(shift) },
-  });
-  await app.navigateWith(navigation =>
-    navigation.navigate('Trip', { shiftId: shift.id, tripId: TRIP_ID }),
-  );
-  await screen.findByLabelText('Route map');
-  // The canned shift never contains the writes, so its refetch must not replace them.
-  app.http.handlers['GET /shifts/today'] = () => new Promise(() => {});
-  return app;
-}
-
-function moveBus(
-  { adapters }: RenderedApp,
-  ...positions: FakePosition[]
-): Promise<void> {
-  return act(async () => positions.forEach(adapters.location.setPosition));
-}
-
-function deliverPrediction(): Promise<void> {
-  const estimatedAt = addMinutes(Date.now(), 8);
-  const stops = [
-    { stopId: 'stop-2', estimatedAt, delaySec: 540, isSlow: true },
-  ];
-  const prediction = {
-    predictedAt: new Date().toISOString(),
-    stops,
-    trafficDelaySec: 120,
-  };
-  return act(async () =>
-    getLatestSocket().deliverEvent('trip:updated', {
-      tripId: TRIP_ID,
-      prediction,
-    }),
-  );
-}
+import {
+  deliverPrediction,
+  moveBus,
+  openTrip,
+  TRIP_ID,
+} from './trip-screen.support';
 
 afterEach(() => {
   jest.restoreAllMocks();

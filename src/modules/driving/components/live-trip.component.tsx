@@ -31,6 +31,8 @@ import { StopListSheet } from './stops/stop-list-sheet.component';
 
 /** The followed bus sits below the middle of the uncovered map, to show more road ahead. */
 const FOLLOW_OFFSET_FRACTION = 0.4;
+/** Keeps the whole route clear of the map's buttons, where the map is tall enough. */
+const CONTROLS_MARGIN_PT = 88;
 
 /** The full-screen view of a scheduled or running trip. Only its children re-render on a fix. */
 export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
@@ -83,6 +85,10 @@ export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
           top: Math.round(heights.header + followOffset),
           bottom: Math.round(heights.panel),
         }}
+        overviewMarginPt={Math.min(
+          CONTROLS_MARGIN_PT,
+          Math.round(mapHeight / 5),
+        )}
         onTilesLoaded={markTilesLoaded}
         onUserPan={() => setSelectedMode('free')}
       />

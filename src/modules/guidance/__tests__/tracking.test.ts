@@ -1,6 +1,6 @@
 import {
   buildPosition,
-  GUIDED_ROUTE_VERSION,
+  buildRunningShift,
 } from '../../../../dev/testing/driving-factories';
 import { buildUser, SERVER_CONFIG } from '../../../../dev/testing/factories';
 import { getLatestSocket } from '../../../../dev/testing/fake-socket';
@@ -13,14 +13,12 @@ import {
   type LaunchOptions,
 } from '../../../../dev/testing/launch-app';
 import {
-  addMinutes,
-  buildActiveShift,
   buildShift,
   buildToday,
 } from '../../../../dev/testing/shift-factories';
 import type { FakePosition } from '../../../../dev/fakes/location.fake';
 import { sessionActions, settingsActions } from '../../../core';
-import { endShift, getCurrentShift, type Shift } from '../../shift';
+import { endShift, getCurrentShift } from '../../shift';
 import { endTrip } from '../../trip';
 import { isBusMoving, selectGpsStatus, selectProgress } from '..';
 
@@ -36,13 +34,6 @@ afterEach(() => {
   stopLaunchedApps();
   jest.useRealTimers();
 });
-
-function buildRunningShift(delayMinutes = 10): Shift {
-  return buildActiveShift({
-    plannedStart: addMinutes(Date.now(), -delayMinutes),
-    routeVersions: [GUIDED_ROUTE_VERSION],
-  });
-}
 
 async function launchWithShift(
   shift = buildRunningShift(),
@@ -292,7 +283,9 @@ describe('speech', () => {
   });
 
   it('tells an early bus to hold', async () => {
-    const app = await launchWithShift(buildRunningShift(0));
+    const app = await launchWithShift(
+      buildRunningShift({ plannedStart: new Date().toISOString() }),
+    );
 
     await driveThrough(app, [buildPosition(554)]);
 

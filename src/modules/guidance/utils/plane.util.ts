@@ -13,15 +13,6 @@ export interface PlanePoint {
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export function calculateGeodesicDistance(
-  start: Coordinate,
-  end: Coordinate,
-): number {
-  return (
-    Geodesic.WGS84.Inverse(start.lat, start.lng, end.lat, end.lng).s12 ?? NaN
-  );
-}
-
 export function projectToPlane(
   origin: Coordinate,
   coordinate: Coordinate,

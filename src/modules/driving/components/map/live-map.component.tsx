@@ -20,6 +20,7 @@ interface LiveMapProps
   extends Pick<MapViewProps, 'padding' | 'onTilesLoaded' | 'onUserPan'> {
   details: TripDetails;
   cameraMode: CameraMode;
+  overviewMarginPt: number;
 }
 
 export function LiveMap({

@@ -22,7 +22,7 @@ const INITIAL_ZOOM = 14;
 const FOLLOW_ZOOM = 16.8;
 /** Just under the interval between fixes, so that the camera moves continuously. */
 const FOLLOW_DURATION_MS = 900;
-const OVERVIEW_MARGIN_PT = 36;
+const DEFAULT_OVERVIEW_MARGIN_PT = 28;
 
 interface TripMapProps
   extends Pick<
@@ -33,6 +33,7 @@ interface TripMapProps
   cameraMode: CameraMode;
   /** What the camera follows, heading up. */
   followedPose?: BusPose;
+  overviewMarginPt?: number;
   children: ReactNode;
 }
 
@@ -41,6 +42,7 @@ export function TripMap({
   line,
   cameraMode,
   followedPose,
+  overviewMarginPt = DEFAULT_OVERVIEW_MARGIN_PT,
   ...viewProps
 }: TripMapProps): ReactElement {
   const { t } = useTranslation('driving');
@@ -53,10 +55,10 @@ export function TripMap({
     if (isReady && cameraMode === 'overview') {
       mapRef.current?.fitCoordinates(
         line.vertices.map(vertex => vertex.coordinate),
-        OVERVIEW_MARGIN_PT,
+        overviewMarginPt,
       );
     }
-  }, [isReady, cameraMode, line, top, bottom]);
+  }, [isReady, cameraMode, line, overviewMarginPt, top, bottom]);
 
   useEffect(() => {
     if (isReady && cameraMode === 'follow' && followedPose) {
