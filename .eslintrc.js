@@ -10,8 +10,9 @@ const SOURCE_ROWS = [
 ];
 const MODULE_ROWS = [
   ['board'],
+  ['report'],
   ['today', 'driving', 'planner', 'profile', 'settings', 'queue'],
-  ['fare', 'report'],
+  ['fare'],
   ['dues', 'message'],
   ['guidance'],
   ['trip'],

@@ -41,6 +41,7 @@ export * from './hooks/await-write.hook';
 export * from './hooks/debounced-value.hook';
 export * from './hooks/open-count.hook';
 export * from './hooks/permission.hook';
+export * from './hooks/search.hook';
 export type * from './navigation/app-module.interface';
 export * from './navigation/discard-guard.hook';
 export * from './navigation/navigation.hook';

@@ -4,7 +4,7 @@ import type { Schemas } from '../../core';
 import type { AppModule } from '../../shared';
 import { useUnreadMessages } from '../message';
 import { useOpenReportCount } from './hooks/open-report-count.hook';
-import type { InboxSection } from './report.interface';
+import type { InboxSection, Report } from './report.interface';
 import { InboxScreen } from './screens/inbox/inbox.screen';
 import { MyReportsScreen } from './screens/my-reports/my-reports.screen';
 import { NewReportScreen } from './screens/new-report/new-report.screen';
@@ -21,7 +21,7 @@ declare global {
       'report.create': Schemas['ReportCreate'];
     }
     interface TabParams {
-      Inbox: { tab?: InboxSection } | undefined;
+      Inbox: { tab?: InboxSection; status?: Report['status'] } | undefined;
     }
     interface ScreenParams {
       NewReport: undefined;

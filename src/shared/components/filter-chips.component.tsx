@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useFormatters } from '../format/formatters.hook';
 import { RADIUS, SIZE, SPACING } from '../theme/theme';
 import { createStyles } from '../theme/theme.context';
 import { AppText } from './app-text.component';
 import { Touchable } from './touchable.component';
 
 interface FilterChipsProps<Value> {
-  options: { value: Value; label: string }[];
+  options: { value: Value; label: string; count?: number }[];
   /** Omit for chips that act as plain buttons. */
   value?: Value;
   onChange(value: NoInfer<Value>): void;
@@ -20,6 +21,7 @@ export function FilterChips<Value extends string>({
   onChange,
 }: FilterChipsProps<Value>): ReactElement {
   const styles = useStyles();
+  const format = useFormatters();
   return (
     <ScrollView
       horizontal
@@ -45,7 +47,9 @@ export function FilterChips<Value extends string>({
                 variant="label"
                 color={isSelected ? 'onPrimary' : 'secondary'}
               >
-                {option.label}
+                {option.count === undefined
+                  ? option.label
+                  : `${option.label} ${format.formatNumber(option.count)}`}
               </AppText>
             </View>
           </Touchable>

@@ -6,10 +6,12 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Search } from '../hooks/search.hook';
 import { useIsTabScreen } from '../navigation/tab-screen.hook';
 import { SPACING } from '../theme/theme';
 import { createStyles, useTheme } from '../theme/theme.context';
 import { AppBar, type AppBarProps } from './app-bar.component';
+import { SearchButton, SearchField } from './search-field.component';
 import { SyncBanner } from './sync-banner.component';
 
 // The focused field must clear the footer, which rides on the keyboard.
@@ -20,12 +22,18 @@ interface ScreenProps extends AppBarProps {
   children: ReactNode;
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
+  /** Adds a search button to the bar, and pins the field under it while the search is open. */
+  search?: Search;
+  searchPlaceholder?: string;
 }
 
 /** The frame of a signed-in screen: app bar, sync banner, safe areas and keyboard avoidance. */
 export function Screen({
   children,
   footer,
+  search,
+  searchPlaceholder,
+  actions,
   ...appBarProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -37,8 +45,25 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
-      <AppBar {...appBarProps} />
-      <SyncBanner style={styles.banner} />
+      <AppBar
+        {...appBarProps}
+        actions={
+          <>
+            {search && <SearchButton search={search} />}
+            {actions}
+          </>
+        }
+      />
+      <SyncBanner style={styles.pinned} />
+      {search?.isOpen && (
+        <View style={styles.pinned}>
+          <SearchField
+            autoFocus
+            placeholder={searchPlaceholder}
+            onSearch={search.setText}
+          />
+        </View>
+      )}
       <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
         {children}
       </View>
@@ -99,7 +124,7 @@ export function ScrollContent({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  banner: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+  pinned: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: SPACING.gap, padding: SPACING.gutter },
   footer: {

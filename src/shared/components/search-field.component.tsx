@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { normalizeDigits } from '../format/typed-text.util';
 import { useDebouncedValue } from '../hooks/debounced-value.hook';
+import type { Search } from '../hooks/search.hook';
 import { IconButton } from './icon-button.component';
 import { TextField } from './text-field.component';
 
@@ -48,6 +49,17 @@ export function SearchField({
           />
         ) : null
       }
+    />
+  );
+}
+
+export function SearchButton({ search }: { search: Search }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={search.isOpen ? 'close' : 'search-outline'}
+      label={t(search.isOpen ? 'actions.closeSearch' : 'actions.search')}
+      onPress={search.toggle}
     />
   );
 }

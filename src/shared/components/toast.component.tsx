@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -7,9 +8,11 @@ import { RADIUS, SPACING } from '../theme/theme';
 import { createStyles } from '../theme/theme.context';
 import { AppText } from './app-text.component';
 import { Icon } from './icon.component';
-import { Row } from './stack.component';
+import { Touchable } from './touchable.component';
 
 type ToastTone = 'success' | 'danger';
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 export function showToast(tone: ToastTone, text: string): void {
   Toast.show({
@@ -30,12 +33,17 @@ function ToastCard({
   const styles = useStyles();
   const icon = tone === 'success' ? 'checkmark-circle' : 'alert-circle';
   return (
-    <Row gap={SPACING.sm} style={[styles.toast, styles[tone]]}>
+    // The toast covers the app bar, so a press dismisses it.
+    <Touchable
+      role="alert"
+      onPress={() => Toast.hide()}
+      style={[styles.toast, styles[tone]]}
+    >
       <Icon name={icon} color="white" size={22} />
       <AppText variant="title" color="white" style={styles.text}>
         {text}
       </AppText>
-    </Row>
+    </Touchable>
   );
 }
 
@@ -48,12 +56,22 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + SPACING.sm} />;
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={top + SPACING.sm}
+      animationConfig={animationConfig}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   toast: {
     maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.gap,
     borderRadius: RADIUS.card,

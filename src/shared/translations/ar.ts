@@ -11,6 +11,7 @@ export const ar: ArabicTranslations<typeof en> = {
     cancel: 'إلغاء',
     clear: 'مسح',
     close: 'إغلاق',
+    closeSearch: 'إغلاق البحث',
     done: 'تم',
     openSettings: 'فتح الإعدادات',
     retry: 'إعادة المحاولة',

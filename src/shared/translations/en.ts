@@ -5,6 +5,7 @@ export const en = {
     cancel: 'Cancel',
     clear: 'Clear',
     close: 'Close',
+    closeSearch: 'Close search',
     done: 'Done',
     openSettings: 'Open settings',
     retry: 'Try again',

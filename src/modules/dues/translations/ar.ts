@@ -58,7 +58,6 @@ export const ar: ArabicTranslations<typeof en> = {
     settled: 'مسدَّدة',
     paused: 'موقوف مؤقتًا',
     searchPlaceholder: 'الحساب أو الحافلة أو الخط',
-    closeSearch: 'إغلاق البحث',
     emptyTitles: {
       pending: 'لا توجد مستحقات',
       overdue: 'لا شيء متأخر',

@@ -49,7 +49,6 @@ export const en = {
     settled: 'Settled',
     paused: 'paused',
     searchPlaceholder: 'Account, bus or route',
-    closeSearch: 'Close search',
     emptyTitles: {
       pending: 'Nothing is owed',
       overdue: 'Nothing is overdue',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createLocalId } from '../../../core';
 import type { Coordinate } from '../../../platform';
-import { useConfirm } from '../../../shared';
+import { useConfirmDiscard } from '../../../shared';
 import {
   buildStopFields,
   buildStopFormValues,
@@ -28,8 +28,7 @@ export function useStopEditor(
   layoutError: LayoutError | undefined,
 ) {
   const { t } = useTranslation('route');
-  const { t: tCommon } = useTranslation();
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const [isOpen, setIsOpen] = useState(false);
   const [{ index, isNew }, setTarget] = useState({ index: 0, isNew: true });
   const form = useForm({
@@ -74,16 +73,9 @@ export function useStopEditor(
   });
 
   async function closeSheet(): Promise<void> {
-    const mayClose =
-      !isDirty ||
-      (await requestConfirmation({
-        title: tCommon('discard.title'),
-        message: tCommon('discard.message'),
-        confirmLabel: tCommon('discard.confirm'),
-        cancelLabel: tCommon('discard.cancel'),
-        isDestructive: true,
-      }));
-    setIsOpen(!mayClose);
+    if (!isDirty || (await confirmDiscard())) {
+      setIsOpen(false);
+    }
   }
 
   return {

@@ -86,7 +86,7 @@ export const ar: ArabicTranslations<typeof en> = {
     coordinatesHint: 'خط العرض ثم خط الطول. يمكنك لصق رابط خريطة.',
     coordinatesInvalid:
       'أدخل خط العرض وخط الطول، مثل \u206625.2048, 55.2708\u2069.',
-    instruction: 'تعليمات للسائق',
+    instruction: 'توجيه للسائق',
     position: 'الترتيب',
     positionInvalid: 'من 1 إلى {{max}}',
     dwell: 'التوقف (ث)',
@@ -99,7 +99,7 @@ export const ar: ArabicTranslations<typeof en> = {
     remove: 'إزالة المحطة',
     start: 'البداية',
     offsetValue: 'بعد {{duration}}',
-    noInstruction: 'بلا تعليمات',
+    noInstruction: 'بلا توجيه',
     needsFix: 'تحتاج إلى تصحيح',
     problem: 'المحطة {{number}}: {{text}}',
     moveUp: 'تقديم',
@@ -126,7 +126,7 @@ export const ar: ArabicTranslations<typeof en> = {
     subtitle: 'من ملف مواعيد GTFS',
     introTitle: 'استورد شبكتك كاملة',
     introMessage:
-      'اختر ملف GTFS المضغوط الذي تنشره هيئتك، حتى {{limitMb}} ميغابايت. تصل خطوط الحافلات بمحطاتها ومساراتها وأوقاتها. إعادة الاستيراد تحدّثها وتحتفظ بتعليمات المحطات.',
+      'اختر ملف GTFS المضغوط الذي تنشره هيئتك، حتى {{limitMb}} ميغابايت. تصل خطوط الحافلات بمحطاتها ومساراتها وأوقاتها. إعادة الاستيراد تحدّثها وتحتفظ بتوجيهات المحطات.',
     choose: 'اختيار ملف مضغوط',
     chooseAnother: 'اختيار ملف آخر',
     uploading: 'جارٍ الرفع',

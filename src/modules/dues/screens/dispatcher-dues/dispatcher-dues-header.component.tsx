@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FilterChips, useFormatters } from '../../../../shared';
+import { Banner, FilterChips } from '../../../../shared';
 import { NotificationsOffBanner } from '../../../notification';
 import { NotificationFilterBanner } from '../../components/notification-filter-banner.component';
 import { SummaryCard } from '../../components/summary-card.component';
@@ -16,12 +16,9 @@ export function DispatcherDuesHeader({
   viewModel: DispatcherDuesViewModel;
 }): ReactElement {
   const { t } = useTranslation('dues');
-  const format = useFormatters();
-  const { filter, summary } = viewModel;
+  const { filter, search, summary } = viewModel;
   // The totals cover all dues, so they would contradict a search's results.
-  const totals = filter.search === undefined ? summary : undefined;
-  const appendCount = (label: string, count: number | undefined): string =>
-    count ? `${label} ${format.formatNumber(count)}` : label;
+  const totals = search.isOpen ? undefined : summary;
 
   if (viewModel.isNotificationFiltered) {
     return <NotificationFilterBanner onClear={viewModel.showAll} />;
@@ -51,14 +48,13 @@ export function DispatcherDuesHeader({
             : []),
           {
             value: 'pending',
-            label: appendCount(
-              t('dispatcher.allPending'),
-              totals?.accountCount,
-            ),
+            label: t('dispatcher.allPending'),
+            count: totals?.accountCount,
           },
           {
             value: 'overdue',
-            label: appendCount(t('overdue'), totals?.overdueAccountCount),
+            label: t('overdue'),
+            count: totals?.overdueAccountCount,
           },
           { value: 'settled', label: t('dispatcher.settled') },
         ]}

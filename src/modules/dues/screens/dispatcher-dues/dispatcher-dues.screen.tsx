@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import {
   EmptyState,
@@ -8,8 +8,7 @@ import {
   NoResults,
   PagedList,
   Screen,
-  SearchField,
-  Column,
+  SIZE,
   useFormatters,
   useTheme,
 } from '../../../../shared';
@@ -17,16 +16,14 @@ import { NotificationBell } from '../../../notification';
 import { AccountRow } from '../../components/account-row.component';
 import { SettlementRow } from '../../components/settlement-row.component';
 import { DispatcherDuesHeader } from './dispatcher-dues-header.component';
-import { styles } from './dispatcher-dues.style';
 import { useDispatcherDuesViewModel } from './dispatcher-dues.view-model';
 
 export function DispatcherDuesScreen(): ReactElement {
-  const { t } = useTranslation(['dues', 'common']);
+  const { t } = useTranslation('dues');
   const { colors } = useTheme();
   const format = useFormatters();
   const viewModel = useDispatcherDuesViewModel();
-  const { filter, summary } = viewModel;
-  const isSearching = filter.search !== undefined;
+  const { filter, search, summary } = viewModel;
 
   function getSubtitle(): string | undefined {
     const checkedAt = summary?.remindersCheckedAt;
@@ -39,7 +36,7 @@ export function DispatcherDuesScreen(): ReactElement {
   }
 
   function renderEmptyState(): ReactElement {
-    if (filter.search) {
+    if (search.text) {
       return <NoResults />;
     }
     const isNarrowed = filter.bucket || viewModel.isNotificationFiltered;
@@ -63,15 +60,10 @@ export function DispatcherDuesScreen(): ReactElement {
     <Screen
       title={t('title')}
       subtitle={getSubtitle()}
+      search={search}
+      searchPlaceholder={t('dispatcher.searchPlaceholder')}
       actions={
         <>
-          <IconButton
-            icon={isSearching ? 'close' : 'search-outline'}
-            label={t(
-              isSearching ? 'dispatcher.closeSearch' : 'common:actions.search',
-            )}
-            onPress={viewModel.toggleSearch}
-          />
           {viewModel.isSendingEmail ? (
             <ActivityIndicator color={colors.primary} style={styles.spinner} />
           ) : (
@@ -85,15 +77,6 @@ export function DispatcherDuesScreen(): ReactElement {
         </>
       }
     >
-      {isSearching && (
-        <Column style={styles.search}>
-          <SearchField
-            autoFocus
-            placeholder={t('dispatcher.searchPlaceholder')}
-            onSearch={viewModel.setSearch}
-          />
-        </Column>
-      )}
       {filter.status === 'settled' ? (
         <PagedList
           {...listProps}
@@ -123,3 +106,5 @@ export function DispatcherDuesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ spinner: { width: SIZE.touch } });

@@ -7,6 +7,7 @@ import {
   showToast,
   useAppNavigation,
   useConfirm,
+  useSearch,
   useShowError,
 } from '../../../../shared';
 import type { AgeBucket } from '../../dues.interface';
@@ -24,8 +25,6 @@ export type StatusFilter = 'pending' | 'overdue' | 'settled';
 interface Filter {
   status: StatusFilter;
   bucket?: AgeBucket;
-  /** Undefined while the search field is closed. */
-  search?: string;
 }
 
 const DEFAULT_FILTER: Filter = { status: 'pending' };
@@ -65,19 +64,20 @@ export function useDispatcherDuesViewModel() {
   // A notification shows all of its dues, whatever was chosen before.
   const filter = notificationId ? DEFAULT_FILTER : chosenFilter;
   const { bucket, status } = filter;
-  const search = filter.search || undefined;
+  const search = useSearch();
+  const searchText = (!notificationId && search.text) || undefined;
   const isOverdue = status === 'overdue';
   const accountsQuery = useInfiniteQuery({
     ...buildAccountsQuery(services, {
       bucket,
       isOverdue,
       notificationId,
-      search,
+      search: searchText,
     }),
     enabled: status !== 'settled',
   });
   const settlementsQuery = useInfiniteQuery({
-    ...buildSettlementsQuery(services, search),
+    ...buildSettlementsQuery(services, searchText),
     enabled: status === 'settled',
   });
 
@@ -105,13 +105,17 @@ export function useDispatcherDuesViewModel() {
         status: 'pending',
         bucket: pressedBucket === bucket ? undefined : pressedBucket,
       }),
-    toggleSearch: () =>
-      changeFilter({
-        search: filter.search === undefined ? '' : undefined,
-        bucket: undefined,
-      }),
-    setSearch: (text: string) =>
-      setChosenFilter(current => ({ ...current, search: text })),
+    search: {
+      ...search,
+      isOpen: search.isOpen && !notificationId,
+      toggle() {
+        changeFilter({ bucket: undefined });
+        // A search that a notification's filter hides is already open.
+        if (!notificationId || !search.isOpen) {
+          search.toggle();
+        }
+      },
+    },
     openAccount(account: Schemas['AccountLabel'] | undefined) {
       if (account) {
         const { accountKey, accountRef } = account;

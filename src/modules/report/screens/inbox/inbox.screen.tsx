@@ -22,7 +22,7 @@ const SECTION_LISTS = {
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation('report');
   const navigation = useAppNavigation();
-  // The section is a screen parameter, so that the Board can open the reports.
+  // The section and status are screen parameters, so that the Board always opens the open reports.
   const section = useScreenParams<'Inbox'>()?.tab ?? 'reports';
   const counts = {
     reports: useOpenReportCount(),

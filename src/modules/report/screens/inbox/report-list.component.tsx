@@ -1,13 +1,16 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../../../core';
 import {
   EmptyState,
   FilterChips,
+  openTab,
   PagedList,
+  useAppNavigation,
   useFormatters,
+  useScreenParams,
 } from '../../../../shared';
 import { formatTimeOrDay } from '../../../message';
 import { ReportRow } from '../../components/report-row.component';
@@ -20,7 +23,8 @@ const STATUSES: Report['status'][] = ['open', 'resolved'];
 export function ReportList(): ReactElement {
   const { t } = useTranslation(['report', 'common']);
   const format = useFormatters();
-  const [status, setStatus] = useState<Report['status']>('open');
+  const navigation = useAppNavigation();
+  const status = useScreenParams<'Inbox'>()?.status ?? 'open';
   const describeReport = ({ vehicle, driver, createdAt }: Report): string =>
     format.joinParts(
       vehicle && t('common:busName', { fleetNo: vehicle.fleetNo }),
@@ -45,7 +49,7 @@ export function ReportList(): ReactElement {
             label: t(`status.${value}`),
           }))}
           value={status}
-          onChange={setStatus}
+          onChange={value => openTab(navigation, 'Inbox', { status: value })}
         />
       }
       empty={

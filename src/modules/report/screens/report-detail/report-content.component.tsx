@@ -114,7 +114,11 @@ export function ReportContext({
                 })
               : t('form.noTrip')
           }
-          onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
+          onPress={() =>
+            navigation.navigate(isDispatcher ? 'PlannedShift' : 'ShiftDetail', {
+              shiftId,
+            })
+          }
         />
       )}
     </ListGroup>
