@@ -39,7 +39,7 @@ test('board in service', async ({ server, phone }) => {
   await phone.pressKey('actions.search');
   await phone.fillKey('actions.search', 'x13');
   await phone.saveScreenshot('board-search');
-  await phone.pressKey('board:closeSearch');
+  await phone.pressKey('actions.closeSearch');
 
   await phone.setAirplaneMode(true);
   await phone.waitForKey('board:lastUpdated', { time: '' });

@@ -1,2 +1,2 @@
-export { ActiveShiftActions } from './components/active-shift-actions.component';
+export { ShiftActions } from './components/shift-actions.component';
 export { plannerModule } from './planner.module';

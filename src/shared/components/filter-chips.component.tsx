@@ -7,8 +7,14 @@ import { createStyles } from '../theme/theme.context';
 import { AppText } from './app-text.component';
 import { Touchable } from './touchable.component';
 
+export interface FilterOption<Value> {
+  value: Value;
+  label: string;
+  count?: number;
+}
+
 interface FilterChipsProps<Value> {
-  options: { value: Value; label: string; count?: number }[];
+  options: FilterOption<Value>[];
   /** Omit for chips that act as plain buttons. */
   value?: Value;
   onChange(value: NoInfer<Value>): void;

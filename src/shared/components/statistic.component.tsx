@@ -8,16 +8,19 @@ interface StatisticProps {
   value: string | number;
   label: string;
   color?: ColorName;
+  /** Share of the row's width. Defaults to 1. */
+  flex?: number;
 }
 
-/** A number over its label. Siblings in a `Row` share the width equally. */
+/** A number over its label. */
 export function Statistic({
   value,
   label,
   color,
+  flex = 1,
 }: StatisticProps): ReactElement {
   return (
-    <Column accessible aria-label={`${label}: ${value}`} flex={1} gap={0}>
+    <Column accessible aria-label={`${label}: ${value}`} flex={flex} gap={0}>
       <AppText
         variant="statistic"
         color={color}

@@ -27,6 +27,7 @@ export function SummaryCard({
     <Card style={styles.card}>
       <Row align="flex-start" gap={SPACING.sm}>
         <Statistic
+          flex={1.3}
           value={onTimePercent === null ? '—' : `${onTimePercent}%`}
           label={t('summary.onTime')}
         />

@@ -17,7 +17,6 @@ export const ar: ArabicTranslations<typeof en> = {
   busCount_many: '{{count}} حافلة',
   busCount_other: '{{count}} حافلة',
   searchHint: 'الحافلة أو اللوحة أو السائق أو الخط',
-  closeSearch: 'إغلاق البحث',
   summary: {
     onTime: 'في الموعد',
     late: 'متأخرة',
@@ -25,8 +24,8 @@ export const ar: ArabicTranslations<typeof en> = {
     openReports: 'بلاغات مفتوحة',
   },
   filters: {
-    attention: 'تحتاج متابعة {{total}}',
-    all: 'الكل {{total}}',
+    attention: 'تحتاج متابعة',
+    all: 'الكل',
     routes: 'حسب الخط',
   },
   status: {
@@ -87,7 +86,7 @@ export const ar: ArabicTranslations<typeof en> = {
     bunching: 'تقارب',
     bunched: 'خلف الحافلة التالية مباشرة',
     bunchingAdvice:
-      'الحافلات متقاربة. اطلب من الحافلة الخلفية الانتظار في موقفها التالي.',
+      'الحافلات متقاربة. اطلب من الحافلة الخلفية الانتظار في محطتها التالية.',
     otherBuses: 'ليست على الخط الآن',
     otherDirection: 'الاتجاه الآخر',
     empty: 'لا توجد حافلة على هذا الخط الآن.',
@@ -100,7 +99,6 @@ export const ar: ArabicTranslations<typeof en> = {
     lastSeen: 'آخر ظهور',
     message: 'إرسال رسالة',
     trip: 'الرحلة {{seq}} من {{total}}',
-    reassign: 'إعادة التعيين أو الإلغاء',
     allTrips: 'كل الرحلات',
     planned: 'المخطط {{time}}',
     arrived: 'وصلت',
@@ -116,7 +114,7 @@ export const ar: ArabicTranslations<typeof en> = {
     done: 'تم',
     hasRoute: {
       title: 'الخط',
-      hint: 'مواقفه بترتيب السير',
+      hint: 'محطاته بترتيب السير',
       action: 'إضافة خط',
     },
     hasVehicle: {

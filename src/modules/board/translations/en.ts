@@ -6,7 +6,6 @@ export const en = {
   busCount_one: '{{count}} bus',
   busCount_other: '{{count}} buses',
   searchHint: 'Bus, plate, driver or route',
-  closeSearch: 'Close search',
   summary: {
     onTime: 'On time',
     late: 'Late',
@@ -14,8 +13,8 @@ export const en = {
     openReports: 'Open reports',
   },
   filters: {
-    attention: 'Needs attention {{total}}',
-    all: 'All {{total}}',
+    attention: 'Needs attention',
+    all: 'All',
     routes: 'By route',
   },
   status: {
@@ -81,7 +80,6 @@ export const en = {
     lastSeen: 'Last seen',
     message: 'Send a message',
     trip: 'Trip {{seq}} of {{total}}',
-    reassign: 'Reassign or cancel',
     allTrips: 'All trips',
     planned: 'Planned {{time}}',
     arrived: 'Arrived',

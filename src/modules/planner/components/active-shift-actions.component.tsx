@@ -5,20 +5,10 @@ import { StyleSheet } from 'react-native';
 import { createLocalId, useServices } from '../../../core';
 import { Button, Row, useConfirm } from '../../../shared';
 import { VehiclePickerSheet, type Vehicle } from '../../fleet';
-import { useShift, type Shift } from '../../shift';
+import type { Shift } from '../../shift';
 import { useShiftChange } from '../hooks/shift-change.hook';
 
-/** Change vehicle and End shift. Renders nothing unless the shift is active. */
-export function ActiveShiftActions({
-  shiftId,
-}: {
-  shiftId: string;
-}): ReactElement | null {
-  const shift = useShift(shiftId).data;
-  return shift?.status === 'active' ? <ActionButtons shift={shift} /> : null;
-}
-
-function ActionButtons({ shift }: { shift: Shift }): ReactElement {
+export function ActiveShiftActions({ shift }: { shift: Shift }): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
   const { api } = useServices();
   const requestConfirmation = useConfirm();

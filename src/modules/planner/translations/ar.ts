@@ -6,7 +6,6 @@ export const ar: ArabicTranslations<typeof en> = {
   planShift: 'تخطيط وردية',
   list: {
     search: 'السائق أو الحافلة أو رمز الخط',
-    closeSearch: 'إغلاق البحث',
     all: 'الكل',
     flagged: 'للمراجعة',
     flaggedCount_zero: 'لا ورديات تحتاج إلى مراجعة',

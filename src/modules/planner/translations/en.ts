@@ -3,7 +3,6 @@ export const en = {
   planShift: 'Plan a shift',
   list: {
     search: 'Driver, bus or route code',
-    closeSearch: 'Close search',
     all: 'All',
     flagged: 'Flagged',
     flaggedCount_one: '{{count}} flagged shift needs a review',

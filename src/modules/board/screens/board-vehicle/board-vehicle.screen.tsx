@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Banner,
-  Button,
   Card,
   Icon,
   ListGroup,
@@ -18,8 +17,8 @@ import {
   Statistic,
   useFormatters,
 } from '../../../../shared';
-import { ActiveShiftActions } from '../../../planner';
-import { ShiftStatusChip } from '../../../shift';
+import { ShiftActions } from '../../../planner';
+import { isShiftOpen, ShiftStatusChip } from '../../../shift';
 import type { BoardEntry } from '../../board.interface';
 import { FleetMap } from '../../components/map/fleet-map.component';
 import { VehicleStatusChip } from '../../components/vehicle-status-chip.component';
@@ -89,21 +88,6 @@ export function BoardVehicleScreen(): ReactElement {
   const { query, entry, trip, version } = model;
   const shift = query.data;
 
-  function renderFooter(): ReactElement | null {
-    if (shift?.status === 'assigned') {
-      return (
-        <Button
-          variant="tinted"
-          label={t('vehicle.reassign')}
-          onPress={model.openPlan}
-        />
-      );
-    }
-    return shift?.status === 'active' ? (
-      <ActiveShiftActions shiftId={shift.id} />
-    ) : null;
-  }
-
   return (
     <Screen
       title={shift ? text.getBusName(shift.vehicle) : t('vehicle.title')}
@@ -115,7 +99,9 @@ export function BoardVehicleScreen(): ReactElement {
           shift && <ShiftStatusChip status={shift.status} />
         )
       }
-      footer={renderFooter()}
+      footer={
+        shift && isShiftOpen(shift) && <ShiftActions shiftId={shift.id} />
+      }
     >
       <QueryView query={query} skeletonCardHeight={200}>
         {({ driver, trips, plannedStart, plannedEnd }) => (

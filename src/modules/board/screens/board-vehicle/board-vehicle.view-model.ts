@@ -52,7 +52,6 @@ export function useBoardVehicleViewModel() {
       navigation.navigate('ReportDetail', { reportId }),
     openThread: (driverId: string) =>
       navigation.navigate('DriverThread', { driverId }),
-    openPlan: () => navigation.navigate('PlannedShift', { shiftId }),
     openShift: () => navigation.navigate('ShiftDetail', { shiftId }),
   };
 }

@@ -8,7 +8,7 @@ import type { BoardItem } from './board.view-model';
 
 interface BoardListProps {
   items: BoardItem[];
-  header: ReactElement;
+  header?: ReactElement;
   empty: ReactElement;
   onRefresh(): Promise<unknown>;
 }
@@ -48,6 +48,7 @@ export function BoardList({
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl(onRefresh)}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

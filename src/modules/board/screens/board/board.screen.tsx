@@ -6,12 +6,10 @@ import {
   Column,
   EmptyState,
   FilterChips,
-  IconButton,
   NoResults,
   QueryView,
   Screen,
   ScrollContent,
-  SearchField,
   SPACING,
 } from '../../../../shared';
 import { NotificationBell } from '../../../notification';
@@ -23,20 +21,11 @@ import { BoardList } from './board-list.component';
 import { useBoardViewModel } from './board.view-model';
 
 export function BoardScreen(): ReactElement {
-  const { t } = useTranslation(['board', 'common']);
+  const { t } = useTranslation('board');
   const model = useBoardViewModel();
-  const { query, isSearching } = model;
+  const { query, search } = model;
 
   function renderHeader({ entries, flaggedShiftCount }: Board): ReactElement {
-    if (isSearching) {
-      return (
-        <SearchField
-          autoFocus
-          placeholder={t('searchHint')}
-          onSearch={model.setSearchText}
-        />
-      );
-    }
     return (
       <Column gap={SPACING.sm}>
         <Column>
@@ -66,7 +55,7 @@ export function BoardScreen(): ReactElement {
   }
 
   function renderEmptyState({ entries }: Board): ReactElement {
-    if (isSearching) {
+    if (search.isOpen) {
       return <NoResults />;
     }
     return entries.length > 0 ? (
@@ -90,32 +79,21 @@ export function BoardScreen(): ReactElement {
     );
   }
 
-  const canSearch = isSearching || Boolean(query.data?.entries.length);
+  const canSearch = search.isOpen || Boolean(query.data?.entries.length);
   return (
     <Screen
       title={t('title')}
       subtitle={model.subtitle}
-      actions={
-        <>
-          {canSearch && (
-            <IconButton
-              icon={isSearching ? 'close' : 'search-outline'}
-              label={
-                isSearching ? t('closeSearch') : t('common:actions.search')
-              }
-              onPress={model.toggleSearch}
-            />
-          )}
-          <NotificationBell />
-        </>
-      }
+      search={canSearch ? search : undefined}
+      searchPlaceholder={t('searchHint')}
+      actions={<NotificationBell variant="plain" />}
     >
       <QueryView query={query} skeletonCardHeight={280}>
         {board =>
           board.setup.hasShift ? (
             <BoardList
               items={model.items}
-              header={renderHeader(board)}
+              header={search.isOpen ? undefined : renderHeader(board)}
               empty={renderEmptyState(board)}
               onRefresh={query.refetch}
             />

@@ -2,7 +2,12 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServerConfig } from '../../../../core';
-import { useAppNavigation, useFormatters } from '../../../../shared';
+import {
+  useAppNavigation,
+  useFormatters,
+  useSearch,
+  type FilterOption,
+} from '../../../../shared';
 import type { BoardEntry } from '../../board.interface';
 import { useBoard } from '../../hooks/board.hook';
 import { searchEntries, summarizeFleet } from '../../utils/entries.util';
@@ -19,8 +24,7 @@ export function useBoardViewModel() {
   const format = useFormatters();
   const query = useBoard();
   const [chosenFilter, setChosenFilter] = useState<BoardFilter | null>(null);
-  // Null while the search field is closed.
-  const [searchText, setSearchText] = useState<string | null>(null);
+  const search = useSearch();
 
   const { entries = NO_ENTRIES, routes = [], updatedAtMs } = query.data ?? {};
   const summary = summarizeFleet(entries, useServerConfig());
@@ -28,8 +32,8 @@ export function useBoardViewModel() {
   const filter =
     chosenFilter ?? (attentionEntries.length > 0 ? 'attention' : 'all');
   const matchingEntries = useMemo(
-    () => searchText !== null && searchEntries(entries, searchText),
-    [entries, searchText],
+    () => search.isOpen && searchEntries(entries, search.text),
+    [entries, search.isOpen, search.text],
   );
 
   function listItems(): BoardItem[] {
@@ -51,12 +55,13 @@ export function useBoardViewModel() {
       : t('live', { count: summary.inServiceCount });
   }
 
-  const filterOptions: { value: BoardFilter; label: string }[] = [
+  const filterOptions: FilterOption<BoardFilter>[] = [
     {
       value: 'attention',
-      label: t('filters.attention', { total: attentionEntries.length }),
+      label: t('filters.attention'),
+      count: attentionEntries.length,
     },
-    { value: 'all', label: t('filters.all', { total: entries.length }) },
+    { value: 'all', label: t('filters.all'), count: entries.length },
     { value: 'routes', label: t('filters.routes') },
   ];
 
@@ -71,10 +76,8 @@ export function useBoardViewModel() {
         ? attentionEntries
         : entries,
     subtitle: getSubtitle(),
-    isSearching: searchText !== null,
+    search,
     setFilter: (value: BoardFilter) => setChosenFilter(value),
-    setSearchText,
-    toggleSearch: () => setSearchText(searchText === null ? '' : null),
     openFlaggedShifts: () => navigation.navigate('FlaggedShifts'),
     openPlanner: () => navigation.navigate('ShiftPlanner'),
     openMap: useCallback(() => navigation.navigate('FleetMap'), [navigation]),

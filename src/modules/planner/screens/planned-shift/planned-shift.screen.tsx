@@ -13,8 +13,7 @@ import {
 } from '../../../../shared';
 import { isShiftOpen, ShiftStatusChip, type Shift } from '../../../shift';
 import { TripTimelineItem } from '../../../trip';
-import { ActiveShiftActions } from '../../components/active-shift-actions.component';
-import { AssignedShiftActions } from '../../components/assigned-shift-actions.component';
+import { ShiftActions } from '../../components/shift-actions.component';
 import { ShiftFacts } from '../../components/shift-facts.component';
 import { usePlannedShiftViewModel } from './planned-shift.view-model';
 
@@ -25,11 +24,8 @@ export function PlannedShiftScreen(): ReactElement {
   const { query } = viewModel;
 
   function renderActions(shift: Shift): ReactNode {
-    if (shift.status === 'assigned') {
-      return <AssignedShiftActions shift={shift} />;
-    }
-    if (shift.status === 'active') {
-      return <ActiveShiftActions shiftId={shift.id} />;
+    if (isShiftOpen(shift)) {
+      return <ShiftActions shiftId={shift.id} />;
     }
     return (
       shift.isFlagged && (

@@ -9,7 +9,6 @@ import {
   NoResults,
   PagedList,
   Screen,
-  SearchField,
   useFormatters,
 } from '../../../../shared';
 import { DatePickerSheet } from '../../components/date-picker-sheet.component';
@@ -18,14 +17,11 @@ import { ShiftRow } from '../../components/shift-row.component';
 import { useShiftsViewModel } from './shifts.view-model';
 
 export function ShiftsScreen(): ReactElement {
-  const { t } = useTranslation(['planner', 'shift', 'common']);
+  const { t } = useTranslation(['planner', 'shift']);
   const format = useFormatters();
   const viewModel = useShiftsViewModel();
-  const { day, status, flaggedCount, isSearching } = viewModel;
+  const { day, status, flaggedCount, search } = viewModel;
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-
-  const buildChipLabel = (label: string, count: number | undefined): string =>
-    count === undefined ? label : `${label} ${format.formatNumber(count)}`;
 
   const emptyState = status ? (
     <EmptyState
@@ -51,15 +47,10 @@ export function ShiftsScreen(): ReactElement {
     <Screen
       title={t('tab')}
       subtitle={format.formatDate(viewModel.dayNoon)}
+      search={search}
+      searchPlaceholder={t('list.search')}
       actions={
         <>
-          <IconButton
-            icon={isSearching ? 'close' : 'search-outline'}
-            label={t(
-              isSearching ? 'list.closeSearch' : 'common:actions.search',
-            )}
-            onPress={viewModel.toggleSearch}
-          />
           <IconButton
             icon="calendar-outline"
             label={t('pickers.date')}
@@ -79,16 +70,9 @@ export function ShiftsScreen(): ReactElement {
         onRefresh={viewModel.refreshDay}
         getKey={shift => shift.id}
         renderRow={shift => <ShiftRow shift={shift} listDay={day} />}
-        empty={viewModel.search ? <NoResults /> : emptyState}
+        empty={search.text ? <NoResults /> : emptyState}
         header={
           <>
-            {isSearching && (
-              <SearchField
-                autoFocus
-                placeholder={t('list.search')}
-                onSearch={viewModel.setSearchText}
-              />
-            )}
             <DayTiles
               role="radio"
               days={viewModel.weekDays}
@@ -99,11 +83,13 @@ export function ShiftsScreen(): ReactElement {
               options={[
                 {
                   value: 'all',
-                  label: buildChipLabel(t('list.all'), viewModel.totalCount),
+                  label: t('list.all'),
+                  count: viewModel.totalCount,
                 },
                 ...viewModel.statusCounts.map(({ value, count }) => ({
                   value,
-                  label: buildChipLabel(t(`shift:status.${value}`), count),
+                  label: t(`shift:status.${value}`),
+                  count,
                 })),
               ]}
               value={status ?? 'all'}

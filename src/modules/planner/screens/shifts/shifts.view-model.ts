@@ -3,10 +3,14 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { useServices, type Schemas } from '../../../../core';
-import { openTab, useAppNavigation, useScreenParams } from '../../../../shared';
+import {
+  openTab,
+  useAppNavigation,
+  useScreenParams,
+  useSearch,
+} from '../../../../shared';
 import { useAgencyCalendar } from '../../hooks/agency-calendar.hook';
 import {
   buildDayShiftsQuery,
@@ -31,15 +35,13 @@ export function useShiftsViewModel() {
   // The day and status are route parameters so that the planner can show what it has saved.
   const params = useScreenParams<'Shifts'>();
   const { day = today, status } = params ?? {};
-  const [isSearching, setIsSearching] = useState(false);
-  const [searchText, setSearchText] = useState('');
-  const search = isSearching ? searchText : '';
+  const search = useSearch();
 
   const query = useInfiniteQuery(
-    buildDayShiftsQuery(services, { date: day, search, status }),
+    buildDayShiftsQuery(services, { date: day, search: search.text, status }),
   );
   const { data: counts, refetch: refetchCounts } = useQuery({
-    ...buildShiftCountsQuery(services, { date: day, search }),
+    ...buildShiftCountsQuery(services, { date: day, search: search.text }),
     placeholderData: keepPreviousData,
   });
 
@@ -53,11 +55,8 @@ export function useShiftsViewModel() {
     totalCount:
       counts && STATUSES.reduce((sum, value) => sum + counts[value], 0),
     flaggedCount: counts?.flagged ?? 0,
-    isSearching,
     search,
-    setSearchText,
     refreshDay: () => Promise.all([query.refetch(), refetchCounts()]),
-    toggleSearch: () => setIsSearching(!isSearching),
     // Today is stored as no day, so that the tab follows the date past midnight.
     selectDay: (newDay: Day) =>
       openTab(navigation, 'Shifts', {

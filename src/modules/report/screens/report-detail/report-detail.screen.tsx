@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, QueryView, Screen, ScrollContent } from '../../../../shared';
 import { Composer } from '../../../message';
-import { ActiveShiftActions } from '../../../planner';
+import { ShiftActions } from '../../../planner';
 import { ReportContext, ReportConversation } from './report-content.component';
 import { useReportDetailViewModel } from './report-detail.view-model';
 import { ReportMap } from './report-map.component';
@@ -39,7 +39,7 @@ export function ReportDetailScreen(): ReactElement {
           <ScrollContent onRefresh={report.refetch}>
             <ReportConversation report={data} isDispatcher={isDispatcher} />
             {isDispatcher && data.shiftId && data.isUrgent && (
-              <ActiveShiftActions shiftId={data.shiftId} />
+              <ShiftActions shiftId={data.shiftId} />
             )}
             <ReportMap report={data} />
             <ReportContext report={data} isDispatcher={isDispatcher} />

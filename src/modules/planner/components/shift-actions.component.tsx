@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { useShift } from '../../shift';
+import { ActiveShiftActions } from './active-shift-actions.component';
+import { AssignedShiftActions } from './assigned-shift-actions.component';
+
+/** What a dispatcher can do to the shift in its current status. Renders nothing for a closed shift. */
+export function ShiftActions({
+  shiftId,
+}: {
+  shiftId: string;
+}): ReactElement | null {
+  const shift = useShift(shiftId).data;
+  switch (shift?.status) {
+    case 'assigned':
+      return <AssignedShiftActions shift={shift} />;
+    case 'active':
+      return <ActiveShiftActions shift={shift} />;
+    default:
+      return null;
+  }
+}
