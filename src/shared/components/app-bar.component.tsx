@@ -60,7 +60,7 @@ export function AppBar({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="metadata" color="secondary" numberOfLines={1}>
+          <AppText variant="metadata" color="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

@@ -13,7 +13,7 @@ interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
-  /** Defaults to 2. 0 shows the whole subtitle. */
+  /** Defaults to 3. 0 shows the whole subtitle. */
   subtitleLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -28,7 +28,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
-  subtitleLineCount = 2,
+  subtitleLineCount = 3,
   leading,
   trailing,
   selection,

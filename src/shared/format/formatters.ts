@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
-import moment, { type Moment } from 'moment-timezone';
+import type { Moment } from 'moment';
+import moment from 'moment-timezone';
 
 import { isolateText, type AppServices } from '../../core';
 

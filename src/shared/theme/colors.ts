@@ -78,19 +78,19 @@ export const AGE_SCALE_COLORS = [
   '#C81E1E',
 ] as const;
 
-/** The route editor's choices. */
-export const ROUTE_COLORS = [
-  '#7C3AED',
-  '#1D4ED8',
-  '#0E7BB0',
-  '#0F766E',
-  '#15803D',
-  '#A16207',
-  '#C2410C',
-  '#B91C1C',
-  '#BE185D',
-  '#475569',
-] as const;
+/** Suggested values of a route's `color`, which is data and the same in both themes. */
+export const ROUTE_COLORS = {
+  violet: '#7C3AED',
+  blue: '#1D4ED8',
+  sky: '#0E7BB0',
+  teal: '#0F766E',
+  green: '#15803D',
+  yellow: '#F4C24B',
+  orange: '#C2410C',
+  red: '#B91C1C',
+  pink: '#BE185D',
+  slate: '#475569',
+};
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger';
 

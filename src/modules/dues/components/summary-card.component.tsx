@@ -18,6 +18,7 @@ import type { AgeBucket, DuesSummary } from '../dues.interface';
 
 const MAX_BAR_HEIGHT = 62;
 const MIN_BAR_HEIGHT = 4;
+const AMOUNT_HEIGHT = 24;
 
 interface SummaryCardProps {
   summary: DuesSummary;
@@ -56,22 +57,22 @@ function BucketChart({
             onPress={() => onBucketPress(bucket)}
             style={styles.column}
           >
-            <AppText
-              variant="chip"
-              align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {format.formatNumber(Math.ceil(fils / 100))}
-            </AppText>
-            <View style={[styles.bar, barStyle]} />
+            <Column gap={3} justify="flex-end" style={styles.plot}>
+              <AppText
+                variant="chip"
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {format.formatNumber(Math.ceil(fils / 100))}
+              </AppText>
+              <View style={[styles.bar, barStyle]} />
+            </Column>
             <AppText
               variant="caption"
               weight={isSelected ? 'bold' : 'regular'}
               color={isSelected ? 'text' : 'secondary'}
               align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
             >
               {label}
             </AppText>
@@ -118,6 +119,8 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingVertical: SPACING.gap },
   total: { flexWrap: 'wrap' },
   chart: { marginHorizontal: -SPACING.sm },
-  column: { flex: 1, minHeight: 56, justifyContent: 'flex-end', gap: 3 },
+  column: { flex: 1, gap: 3 },
+  // A fixed height keeps the bars on one baseline when a label wraps.
+  plot: { height: MAX_BAR_HEIGHT + AMOUNT_HEIGHT },
   bar: { marginHorizontal: 2, borderRadius: 8 },
 });

@@ -86,7 +86,7 @@ export const ar: ArabicTranslations<typeof en> = {
     selectNone: 'إلغاء التحديد',
     selectFirst: 'حدّد أجرة واحدة أو أكثر أولًا.',
     selectToSettle: 'حدّد الأجور المسدَّدة',
-    markSettled: 'تسجيل سداد {{fareCount}}',
+    markSettled: 'تسجيل السداد ({{fareCount}})',
     receiptNumber: 'رقم الإيصال (اختياري)',
     nothingOwed: 'لا مستحقات على هذا الحساب.',
     pausedUntil: 'التذكيرات موقوفة حتى {{date}}',

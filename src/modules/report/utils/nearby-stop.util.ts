@@ -1,5 +1,6 @@
+import { Geodesic } from 'geographiclib-geodesic';
+
 import type { Coordinate } from '../../../platform';
-import { calculateGeodesicDistance } from '../../guidance';
 
 const NEARBY_RADIUS_M = 400;
 
@@ -8,8 +9,10 @@ export function findNearbyStop<Stop extends Coordinate>(
   stops: Stop[],
   position: Coordinate,
 ): Stop | undefined {
-  const distancesM = stops.map(stop =>
-    calculateGeodesicDistance(position, stop),
+  const distancesM = stops.map(
+    ({ lat, lng }) =>
+      Geodesic.WGS84.Inverse(position.lat, position.lng, lat, lng).s12 ??
+      Infinity,
   );
   return stops[distancesM.indexOf(Math.min(NEARBY_RADIUS_M, ...distancesM))];
 }

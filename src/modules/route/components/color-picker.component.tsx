@@ -8,6 +8,7 @@ import {
   Icon,
   normalizeDigits,
   RADIUS,
+  ROUTE_COLORS,
   Row,
   Sheet,
   SIZE,
@@ -15,7 +16,6 @@ import {
   TextField,
   Touchable,
 } from '../../../shared';
-import { ROUTE_COLORS } from '../utils/route-draft.util';
 
 const COLOR_NAMES = Object.keys(ROUTE_COLORS) as (keyof typeof ROUTE_COLORS)[];
 

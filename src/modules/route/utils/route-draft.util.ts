@@ -2,25 +2,11 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import type { Schemas } from '../../../core';
-import { normalizeDigits } from '../../../shared';
+import { normalizeDigits, ROUTE_COLORS } from '../../../shared';
 import type { Route } from '../repositories/route.repository';
 import type { DraftStop } from './stop-list.util';
 
 export const MAX_NAME_LENGTH = 120;
-
-/** Suggested values of a route's `color`, which is data and the same in both themes. */
-export const ROUTE_COLORS = {
-  violet: '#7C3AED',
-  blue: '#1D4ED8',
-  sky: '#0E7BB0',
-  teal: '#0F766E',
-  green: '#15803D',
-  yellow: '#F4C24B',
-  orange: '#C2410C',
-  red: '#B91C1C',
-  pink: '#BE185D',
-  slate: '#475569',
-};
 
 export function buildRouteSchema(t: TFunction<'route'>) {
   return z.object({
