@@ -30,6 +30,16 @@ async def test_read_notification_leaves_the_unread_list(fares, driver_client):
     assert await fetch_items(driver_client, "/notifications", isUnread=True) == []
 
 
+async def test_queued_read_mark_empties_the_unread_list(fares, driver_client):
+    [notification] = await fetch_notifications(driver_client)
+    revision = {"id": notification["id"], "revision": notification["revision"]}
+
+    item = {"kind": "notification.read", "body": {"localId": "read", "notifications": [revision]}}
+    await driver_client.post("/sync", json={"items": [item]})
+
+    assert await fetch_items(driver_client, "/notifications", isUnread=True) == []
+
+
 async def test_reading_an_earlier_revision_leaves_the_digest_unread(
     context, factory, past_trip, fares, driver_client
 ):

@@ -81,6 +81,15 @@ async def test_read_mark_leaves_a_later_message_unread(driver_client, dispatcher
     assert [message["body"] for message in pending["messages"]] == ["later"]
 
 
+async def test_queued_read_mark_clears_the_unread_count(driver_client, dispatcher_client):
+    message = await send_message(dispatcher_client)
+
+    item = {"kind": "message.read", "body": {"localId": "read", "lastSeq": message["seq"]}}
+    await driver_client.post("/sync", json={"items": [item]})
+
+    assert (await driver_client.get("/messages/pending")).json()["unreadCount"] == 0
+
+
 async def test_newer_chat_does_not_displace_a_pending_instruction(
     driver_client, dispatcher_client, monkeypatch
 ):

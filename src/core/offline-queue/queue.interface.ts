@@ -13,6 +13,8 @@ interface WriteBodies {
   'report.create': Schemas['ReportCreate'];
   'message.send': Schemas['MessageCreate'];
   'message.ack': Schemas['QueuedBody'];
+  'message.read': Schemas['ThreadReadRequest'];
+  'notification.read': Schemas['NotificationsRead'];
 }
 
 export type WriteKind = keyof WriteBodies;

@@ -1,6 +1,5 @@
 export { fareModule } from './fare.module';
 export { AddFareSheet } from './components/add-fare/add-fare-sheet.component';
-export { FareSummaryCard } from './components/fare-summary-card.component';
-export type { FareSummary, FareView } from './fare.interface';
+export type { FareView } from './fare.interface';
 export { useShiftFares } from './hooks/shift-fares.hook';
 export { summarizeFares } from './utils/fares.util';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas, User } from '../../core';
+import type { User } from '../../core';
 import { openTab, type AppModule } from '../../shared';
 import { useUnreadMessages } from './hooks/unread-messages.hook';
 import { BroadcastReceiptsScreen } from './screens/broadcast-receipts/broadcast-receipts.screen';
@@ -18,10 +18,6 @@ declare global {
   namespace Wardiya {
     interface Translations {
       message: typeof en;
-    }
-    interface WriteBodies {
-      'message.send': Schemas['MessageCreate'];
-      'message.ack': Schemas['QueuedBody'];
     }
     interface TabParams {
       Messages: undefined;

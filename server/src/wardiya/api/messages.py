@@ -104,4 +104,5 @@ async def get_broadcast(session: Session, _: Dispatcher, message_id: UUID) -> Br
 QUEUED_WRITES = {
     "message.send": QueuedWrite(send_message, MessageCreate),
     "message.ack": QueuedWrite(acknowledge_message, QueuedBody, "message_id"),
+    "message.read": QueuedWrite(mark_thread_read, ThreadReadRequest),
 }

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from wardiya.api.dependencies import AnyUser, Paging, Session
+from wardiya.api.queued_write import QueuedWrite
 from wardiya.core.pagination import Page
 from wardiya.notifications import service
 from wardiya.notifications.schemas import NotificationResponse, NotificationsRead
@@ -26,3 +27,6 @@ async def mark_notifications_read(
     session: Session, principal: AnyUser, body: NotificationsRead
 ) -> None:
     await service.mark_notifications_read(session, principal.id, body.notifications)
+
+
+QUEUED_WRITES = {"notification.read": QueuedWrite(mark_notifications_read, NotificationsRead)}

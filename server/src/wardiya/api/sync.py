@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from pydantic import Field, ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wardiya.api import fares, messages, reports, shifts, trips
+from wardiya.api import fares, messages, notifications, reports, shifts, trips
 from wardiya.api.dependencies import Context, Driver, Session
 from wardiya.core.errors import (
     ApiError,
@@ -23,7 +23,7 @@ router = APIRouter(tags=["sync"])
 MAX_SYNC_ITEM_COUNT = 200
 QUEUED_WRITES = {
     kind: queued_write
-    for module in (shifts, trips, fares, reports, messages)
+    for module in (shifts, trips, fares, reports, messages, notifications)
     for kind, queued_write in module.QUEUED_WRITES.items()
 }
 
@@ -64,7 +64,7 @@ async def _apply_item(session: AsyncSession, principal: Principal, item: SyncIte
     record = await queued_write.endpoint(
         session=session, principal=principal, body=body, **path_arguments
     )
-    return SyncResult(status=200, record=record.model_dump(mode="json"))
+    return SyncResult(status=200, record=record.model_dump(mode="json") if record else None)
 
 
 @router.post("/sync")

@@ -1,6 +1,6 @@
 import { normalizeDigits, toFils } from '../../../shared';
 
-export type AmountProblem =
+type AmountProblem =
   | 'missing'
   | 'notNumber'
   | 'ambiguous'
@@ -8,7 +8,7 @@ export type AmountProblem =
   | 'notPositive'
   | 'tooLarge';
 
-export type ParsedAmount =
+type ParsedAmount =
   | { fils: number; problem?: undefined }
   | { fils?: undefined; problem: AmountProblem };
 

@@ -79,6 +79,26 @@ describe('summarizePending', () => {
     });
   });
 
+  it('counts only the messages after a queued read mark', () => {
+    const [seen, later] = [buildMessage(), buildMessage()];
+
+    const summary = summarizePending(buildPending(seen, later), [], seen.seq);
+
+    expect(summary).toMatchObject({ unreadCount: 1, totalCount: 1 });
+  });
+
+  it('keeps a read instruction on the badge until it is acknowledged', () => {
+    const instruction = buildInstruction();
+
+    const summary = summarizePending(
+      buildPending(instruction),
+      [],
+      instruction.seq,
+    );
+
+    expect(summary).toMatchObject({ unreadCount: 0, totalCount: 1 });
+  });
+
   it('does not subtract an acknowledgement that the server has counted', () => {
     const summary = summarizePending(buildPending(buildMessage()), [
       buildAck('synced-instruction'),

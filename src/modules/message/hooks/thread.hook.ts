@@ -18,7 +18,10 @@ import {
   buildHistoryQuery,
   buildPendingMessagesQuery,
 } from '../repositories/message.repository';
-import { markThreadRead } from '../services/message-actions.service';
+import {
+  markDriverThreadRead,
+  markOwnThreadRead,
+} from '../services/message-actions.service';
 import { buildThread, isFromDriver } from '../utils/thread.util';
 import { selectAckWrites } from './unread-messages.hook';
 
@@ -58,12 +61,20 @@ export function useThread(driverId: string): Thread {
   const lastSeq = messages.find(
     message => !message.readAt && isFromDriver(message) !== isOwnThread,
   )?.seq;
+  const markThreadRead = isOwnThread ? markOwnThreadRead : markDriverThreadRead;
   useEffect(() => {
     if (isOnScreen && lastSeq !== undefined) {
       // After a failure, the next successful fetch runs this again.
       markThreadRead(services, { driverId, lastSeq }).catch(() => undefined);
     }
-  }, [services, driverId, isOnScreen, lastSeq, history.dataUpdatedAt]);
+  }, [
+    services,
+    driverId,
+    markThreadRead,
+    isOnScreen,
+    lastSeq,
+    history.dataUpdatedAt,
+  ]);
 
   return {
     data: history.data || messages.length > 0 ? messages : undefined,

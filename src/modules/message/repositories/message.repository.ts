@@ -29,7 +29,7 @@ export function buildPendingMessagesQuery({ api, store }: AppServices) {
     queryFn: () => api.get('/messages/pending'),
     meta: {
       events: getRefetchEvents(store),
-      writeKinds: ['message.ack'],
+      writeKinds: ['message.ack', 'message.read'],
       isPersisted: true,
     },
   });
@@ -47,7 +47,7 @@ export function buildHistoryQuery(
       api.get('/messages', { query: { driverId, cursor } }),
     meta: {
       events: getRefetchEvents(store),
-      writeKinds: ['message.send', 'message.ack'],
+      writeKinds: ['message.send', 'message.ack', 'message.read'],
       isPersisted: store.getState().session.user?.id === driverId,
     },
   });

@@ -19,11 +19,21 @@ export async function acknowledgeInstruction(
   adapters.notifications.cancel(messageId);
 }
 
-export async function markThreadRead(
-  { adapters, api, queryClient }: AppServices,
-  body: Schemas['ThreadReadRequest'],
+export async function markOwnThreadRead(
+  { adapters, queue }: AppServices,
+  { lastSeq }: Schemas['ThreadReadRequest'],
 ): Promise<void> {
   adapters.notifications.cancel(CHAT_NOTIFICATION_ID);
+  await queue.enqueueWrite({
+    kind: 'message.read',
+    body: { localId: `read-${lastSeq}`, lastSeq },
+  });
+}
+
+export async function markDriverThreadRead(
+  { api, queryClient }: AppServices,
+  body: Schemas['ThreadReadRequest'],
+): Promise<void> {
   await api.post('/messages/read', { body });
   await queryClient.invalidateQueries({ queryKey: messageKeys.all });
 }

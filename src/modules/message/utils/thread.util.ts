@@ -75,10 +75,11 @@ export interface PendingSummary {
   instruction: Message | undefined;
 }
 
-/** The server's pending messages without those whose acknowledgement is in the queue. */
+/** The server's pending messages with the queued acknowledgements and read marks applied. */
 export function summarizePending(
   pending: Schemas['PendingMessagesResponse'] | undefined,
   acks: AckWrite[],
+  lastReadSeq = 0,
 ): PendingSummary {
   const {
     messages = [],
@@ -87,11 +88,15 @@ export function summarizePending(
     totalCount = 0,
   } = pending ?? {};
   const acknowledged = messages.filter(message => findAck(message, acks));
+  const newlyRead = messages.filter(
+    message =>
+      !message.readAt && (message.seq <= lastReadSeq || findAck(message, acks)),
+  );
+  const readChats = newlyRead.filter(({ kind }) => kind === 'chat');
   return {
-    unreadCount:
-      unreadCount - acknowledged.filter(({ readAt }) => !readAt).length,
+    unreadCount: unreadCount - newlyRead.length,
     unacknowledgedCount: unacknowledgedCount - acknowledged.length,
-    totalCount: totalCount - acknowledged.length,
+    totalCount: totalCount - acknowledged.length - readChats.length,
     instruction: messages.find(
       message => message.kind === 'instruction' && !findAck(message, acks),
     ),

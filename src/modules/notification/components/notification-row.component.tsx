@@ -21,18 +21,19 @@ const ICONS: Record<AppNotification['kind'], IconName> = {
 
 interface NotificationRowProps {
   notification: AppNotification;
+  isUnread: boolean;
   onPress(): void;
 }
 
 export function NotificationRow({
   notification,
+  isUnread,
   onPress,
 }: NotificationRowProps): ReactElement {
   const { t } = useTranslation('notification');
   const format = useFormatters();
   const { title, body } = describeNotification(useServices(), notification);
-  const { kind, notifiedAt, readAt } = notification;
-  const isUnread = readAt === null;
+  const { kind, notifiedAt } = notification;
   const unreadTone = kind === 'escalation' ? 'danger' : 'warning';
   return (
     <ListRow

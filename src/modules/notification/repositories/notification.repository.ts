@@ -1,9 +1,19 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { CURSOR_PAGING, fetchAllPages, type AppServices } from '../../../core';
+import {
+  CURSOR_PAGING,
+  fetchAllPages,
+  type AppServices,
+  type QueryMeta,
+} from '../../../core';
 import type { AppNotification } from '../notification.interface';
 
 const MAX_READ_BATCH_SIZE = 200;
+
+const NOTIFICATION_META: QueryMeta = {
+  writeKinds: ['notification.read'],
+  isPersisted: true,
+};
 
 /** Newest first. `applyNotification` keeps it current between polls. */
 export function buildUnreadQuery({ api }: AppServices) {
@@ -13,7 +23,7 @@ export function buildUnreadQuery({ api }: AppServices) {
       fetchAllPages(page =>
         api.get('/notifications', { query: { ...page, isUnread: true } }),
       ),
-    meta: { isPersisted: true },
+    meta: NOTIFICATION_META,
   });
 }
 
@@ -23,7 +33,7 @@ export function buildNotificationsQuery({ api }: AppServices) {
     queryFn: ({ pageParam: cursor }) =>
       api.get('/notifications', { query: { cursor } }),
     ...CURSOR_PAGING,
-    meta: { isPersisted: true },
+    meta: NOTIFICATION_META,
   });
 }
 
@@ -52,15 +62,22 @@ export async function applyNotification(
   await refetchNotifications(services);
 }
 
+/** A driver's read marks are queued, so they hold offline. `POST /sync` accepts no dispatcher. */
 export async function markNotificationsRead(
   services: AppServices,
   notifications: Pick<AppNotification, 'id' | 'revision'>[],
 ): Promise<void> {
+  const { adapters, api, queue, store } = services;
+  const isDriver = store.getState().session.user?.role === 'driver';
   const revisions = notifications.map(({ id, revision }) => ({ id, revision }));
   while (revisions.length > 0) {
-    await services.api.post('/notifications/read', {
-      body: { notifications: revisions.splice(0, MAX_READ_BATCH_SIZE) },
-    });
+    const body = { notifications: revisions.splice(0, MAX_READ_BATCH_SIZE) };
+    if (isDriver) {
+      await queue.enqueueWrite({ kind: 'notification.read', body });
+      body.notifications.forEach(({ id }) => adapters.notifications.cancel(id));
+    } else {
+      await api.post('/notifications/read', { body });
+      await refetchNotifications(services);
+    }
   }
-  await refetchNotifications(services);
 }

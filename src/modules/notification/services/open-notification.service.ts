@@ -4,7 +4,7 @@ import type { AppNotification } from '../notification.interface';
 import { markNotificationsRead } from '../repositories/notification.repository';
 import { DUES_CHANNEL_ID } from './alerts.service';
 
-/** Opens the dues that `notification` is about. Without a connection it stays unread. */
+/** Opens the dues that `notification` is about. If the read mark fails, it stays unread. */
 export function openNotification(
   services: AppServices,
   navigation: Pick<AppNavigation, 'navigate'>,

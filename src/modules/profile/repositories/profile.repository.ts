@@ -8,7 +8,7 @@ export function buildMetricsQuery({ api }: AppServices) {
   return queryOptions({
     queryKey: ['profile', 'metrics'],
     queryFn: () => api.get('/me/metrics'),
-    meta: { events: ['shift:updated'] },
+    meta: { events: ['shift:updated'], isPersisted: true },
   });
 }
 
@@ -18,7 +18,7 @@ export function buildPastShiftsQuery({ api }: AppServices, pageSize: number) {
     queryKey: ['profile', 'shifts', pageSize],
     queryFn: ({ pageParam: cursor }) =>
       api.get('/me/shifts', { query: { cursor, limit: pageSize } }),
-    meta: { events: ['shift:updated'] },
+    meta: { events: ['shift:updated'], isPersisted: true },
   });
 }
 

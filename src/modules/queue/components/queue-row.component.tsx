@@ -30,6 +30,8 @@ const KIND_ICONS: Record<WriteKind, IconName> = {
   'report.create': 'warning-outline',
   'message.send': 'chatbubble-outline',
   'message.ack': 'checkmark-done-outline',
+  'message.read': 'mail-open-outline',
+  'notification.read': 'notifications-outline',
 };
 
 interface QueueRowProps {
@@ -48,15 +50,16 @@ export function QueueRow({
   const getErrorText = useErrorText();
   const isRefused = item.status === 'refused';
   const tone = isRefused ? 'danger' : 'warning';
-  const detail =
-    item.kind === 'fare.create' && format.formatMoney(toFils(item.body.amount));
   return (
     <>
       <ListRow
         title={t(`kinds.${item.kind}`)}
         subtitle={format.joinParts(
           format.formatDayTime(item.body.recordedAt),
-          detail,
+          item.kind === 'fare.create' &&
+            format.formatMoney(toFils(item.body.amount)),
+          item.kind === 'trip.count' && t('counts', item.body),
+          item.kind === 'message.send' && item.body.body,
         )}
         leading={<IconCircle icon={KIND_ICONS[item.kind]} tone={tone} />}
         trailing={
@@ -71,7 +74,7 @@ export function QueueRow({
           <AppText variant="metadata" color="danger">
             {getErrorText(item.error)}
           </AppText>
-          <Row>
+          <Row align="stretch">
             <Button
               variant="tinted"
               label={t('retry')}

@@ -5,7 +5,7 @@ export const ar: ArabicTranslations<typeof en> = {
   title: 'بانتظار الإرسال',
   subtitle: 'محفوظ على هذا الهاتف',
   sendNow: 'إرسال الآن',
-  retry: 'إعادة المحاولة',
+  retry: 'أعد الإرسال',
   discard: 'حذف',
   waiting: 'بالانتظار',
   refused: 'لم يُقبل',
@@ -25,6 +25,7 @@ export const ar: ArabicTranslations<typeof en> = {
     },
     fare: { create: 'أجرة', void: 'إلغاء أجرة' },
     report: { create: 'بلاغ' },
-    message: { send: 'رسالة', ack: 'تأكيد توجيه' },
+    message: { send: 'رسالة', ack: 'تأكيد توجيه', read: 'قراءة الرسائل' },
+    notification: { read: 'قراءة إشعار' },
   },
 };

@@ -23,6 +23,11 @@ export const en = {
     },
     fare: { create: 'Fare', void: 'Fare voided' },
     report: { create: 'Report' },
-    message: { send: 'Message', ack: 'Instruction acknowledged' },
+    message: {
+      send: 'Message',
+      ack: 'Instruction acknowledged',
+      read: 'Messages read',
+    },
+    notification: { read: 'Notification read' },
   },
 } as const;

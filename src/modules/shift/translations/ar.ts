@@ -29,11 +29,11 @@ export const ar: ArabicTranslations<typeof en> = {
     vehicle_shift_overlap: 'هذه الحافلة في وردية أخرى في هذا الوقت.',
     driver_unavailable: 'هذا السائق غير مفعّل. اختر سائقًا آخر.',
     vehicle_unavailable: 'هذه الحافلة خارج الخدمة. اختر حافلة أخرى.',
-    route_unavailable: 'هذا المسار لم يعد متاحًا.',
+    route_unavailable: 'هذا الخط لم يعد متاحًا.',
     headway_too_short:
-      'تستغرق الرحلة على هذا المسار {{minMinutes}} د. اختر فاصلًا أطول.',
+      'تستغرق الرحلة على هذا الخط {{minMinutes}} د. اختر فاصلًا أطول.',
     shift_too_short:
-      'تستغرق الرحلة على هذا المسار {{minMinutes}} د. اختر وقت انتهاء أبعد.',
+      'تستغرق الرحلة على هذا الخط {{minMinutes}} د. اختر وقت انتهاء أبعد.',
     shift_too_long: 'لا تزيد مدة الوردية على {{maxHours}} ساعة.',
     shift_in_past: 'مضى هذا الوقت.',
     end_before_start: 'يجب أن يكون وقت الانتهاء بعد وقت البدء.',

@@ -12,7 +12,7 @@ export function calculateDelaySec(plannedAt: string, actualAt: string): number {
   return Math.round((Date.parse(actualAt) - Date.parse(plannedAt)) / 1000);
 }
 
-export function calculateLoad(counts: PassengerCount[]): number {
+function calculateLoad(counts: PassengerCount[]): number {
   const balance = counts.reduce(
     (sum, { boarded, alighted }) => sum + boarded - alighted,
     0,

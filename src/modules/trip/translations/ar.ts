@@ -26,6 +26,6 @@ export const ar: ArabicTranslations<typeof en> = {
     trip_already_started: 'بدأت هذه الرحلة من قبل.',
     trip_ended: 'انتهت هذه الرحلة من قبل.',
     previous_trip_not_completed: 'أنهِ الرحلة السابقة أولًا.',
-    stop_not_on_route: 'هذه المحطة ليست على المسار.',
+    stop_not_on_route: 'هذه المحطة ليست على هذا الخط.',
   },
 };

@@ -4,7 +4,7 @@ import { classifyDelay } from './delay.util';
 
 export type StopCounts = Record<'boarded' | 'alighted', number>;
 
-export interface TripTotals {
+interface TripTotals {
   passengerCount: number;
   /** Null before the first arrival. */
   onTimePercent: number | null;

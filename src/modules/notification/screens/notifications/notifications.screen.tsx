@@ -32,6 +32,7 @@ export function NotificationsScreen(): ReactElement {
         renderRow={notification => (
           <NotificationRow
             notification={notification}
+            isUnread={viewModel.isUnread(notification)}
             onPress={() => viewModel.openItem(notification)}
           />
         )}

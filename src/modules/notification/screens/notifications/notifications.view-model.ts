@@ -6,7 +6,7 @@ import {
   usePermission,
   useShowError,
 } from '../../../../shared';
-import { useUnreadNotifications } from '../../hooks/unread.hook';
+import { useIsUnread, useUnreadNotifications } from '../../hooks/unread.hook';
 import type { AppNotification } from '../../notification.interface';
 import {
   buildNotificationsQuery,
@@ -27,6 +27,7 @@ export function useNotificationsViewModel() {
     query: useInfiniteQuery(buildNotificationsQuery(services)),
     role: useCurrentUser().role,
     isPermissionMissing: status !== undefined && status !== 'granted',
+    isUnread: useIsUnread(),
     unreadCount: unread.length,
     isMarkingAll: isPending,
     markAllRead: () => mutate(),
