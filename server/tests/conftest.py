@@ -1,20 +1,19 @@
 """The real application, served in process on loopback, on a PostgreSQL database of its own."""
 
-import asyncio
 import os
 from datetime import UTC, datetime
 from pathlib import Path
 
 import pytest
 import time_machine
-import uvicorn
 
 from dev_server.databases import create_temporary_database, delete_all_rows
-from tests.support.clients import Clients, RecordingMailSender, wait_until
+from tests.support.clients import Clients, RecordingMailSender
 from tests.support.factories import Factory
+from tests.support.servers import serve_in_process
 from wardiya.core.context import create_context
 from wardiya.core.settings import Settings
-from wardiya.main import bind_api, create_api
+from wardiya.main import create_api
 from wardiya.users.models import Role
 from wardiya.users.passwords import crypt_context
 
@@ -48,13 +47,8 @@ def api():
 
 @pytest.fixture(scope="session")
 async def server_url(api, shared_context):
-    app = bind_api(api, shared_context, runs_jobs=False)
-    server = uvicorn.Server(uvicorn.Config(app, "127.0.0.1", 0, log_level="warning"))
-    task = asyncio.create_task(server.serve())
-    await wait_until(lambda: server.started)
-    yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
-    server.should_exit = True
-    await task
+    async with serve_in_process(api, shared_context) as url:
+        yield url
 
 
 @pytest.fixture

@@ -1,3 +1,4 @@
+import asyncio
 from typing import Literal
 
 from fastapi import APIRouter
@@ -5,10 +6,13 @@ from sqlalchemy import select
 
 from wardiya.api.dependencies import Context, Session
 from wardiya.core import rules
+from wardiya.core.database import report_transient_error
 from wardiya.core.schemas import ApiModel, Money
 from wardiya.shifts.queries import CURRENT_SHIFT_HORIZON_HOURS
 
 router = APIRouter(tags=["system"])
+
+HEALTH_TIMEOUT_SEC = 5
 
 
 class HealthResponse(ApiModel):
@@ -38,7 +42,11 @@ class ConfigResponse(ApiModel):
 @router.get("/health")
 async def get_health(session: Session) -> HealthResponse:
     """Answer 503 while the database is unreachable."""
-    await session.execute(select(1))
+    try:
+        async with asyncio.timeout(HEALTH_TIMEOUT_SEC):
+            await session.execute(select(1))
+    except TimeoutError as error:
+        raise report_transient_error(error) from None
     return HealthResponse()
 
 

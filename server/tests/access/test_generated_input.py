@@ -1,0 +1,75 @@
+"""Requests generated from the OpenAPI file. FUZZ_EXAMPLE_COUNT and FUZZ_SEED widen the search."""
+
+import asyncio
+import os
+
+import hypothesis
+import pytest
+import schemathesis
+from hypothesis import strategies
+
+from tests.access import rules
+from tests.access.records import OPENAPI_DOCUMENT, OPERATIONS
+
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "8"))
+SEED = int(os.environ.get("FUZZ_SEED", "1"))
+
+SCHEMA = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
+CALLS = [
+    (operation_id, caller)
+    for operation_id, callers in rules.OPERATION_RULES.items()
+    for caller in (rules.OWNER, rules.DISPATCHER, rules.API_KEY)
+    if caller in callers and (callers != rules.CALLERS or caller == rules.OWNER)
+]
+
+
+def substitute_ids(value, ids):
+    """Random ids end at a 404, so put the ids of real records in their place."""
+    if isinstance(value, list):
+        return [substitute_ids(item, ids) for item in value]
+    if not isinstance(value, dict):
+        return value
+    return {
+        key: ids[key] if key in ids else substitute_ids(item, ids) for key, item in value.items()
+    }
+
+
+def send_generated_requests(operation, client, ids):
+    credentials = {
+        name: client.headers[name]
+        for name in ("Authorization", "X-API-Key")
+        if name in client.headers
+    }
+    ids = ids | {"fareIds": [ids["fareId"]], "toDriverId": ids["driverId"]}
+    definition = SCHEMA[operation.path][operation.method]
+    cases = strategies.one_of(
+        definition.as_strategy(generation_mode=mode) for mode in schemathesis.GenerationMode
+    )
+
+    @hypothesis.seed(SEED)
+    @hypothesis.settings(
+        max_examples=EXAMPLE_COUNT,
+        phases=[hypothesis.Phase.generate],
+        database=None,
+        deadline=None,
+        suppress_health_check=list(hypothesis.HealthCheck),
+    )
+    @hypothesis.given(cases, strategies.sampled_from([True, True, True, False]))
+    def send_request(case, has_real_ids):
+        if has_real_ids:
+            case.path_parameters = substitute_ids(case.path_parameters, ids)
+            case.query = substitute_ids(case.query, ids)
+            case.body = substitute_ids(case.body, ids)
+        response = case.call(base_url=str(client.base_url), headers=credentials)
+        assert response.status_code < 500, case.as_curl_command()
+
+    send_request()
+
+
+@pytest.mark.parametrize(("operation_id", "caller"), CALLS)
+async def test_generated_requests_get_no_server_error(
+    caller_clients, record_ids, operation_id, caller
+):
+    await asyncio.to_thread(
+        send_generated_requests, OPERATIONS[operation_id], caller_clients[caller], record_ids
+    )
