@@ -1,6 +1,7 @@
 """The dev entry point: plain HTTP on loopback, mail on disk, and the /dev controls."""
 
 import asyncio
+import logging
 import signal
 import sys
 from contextlib import ExitStack
@@ -46,6 +47,10 @@ async def serve_api(port: int, database_url: str, directory: Path, *, is_tempora
         expose_headers=[SERVER_TIME_HEADER],
     )
     config = uvicorn.Config(app, "127.0.0.1", port, access_log=False, timeout_graceful_shutdown=2)
+    # At INFO, uvicorn logs two lines per socket. The end-to-end tests read the port from this one.
+    logging.getLogger("uvicorn.error").addFilter(
+        lambda record: record.levelno > logging.INFO or "running on" in record.getMessage()
+    )
     await uvicorn.Server(config).serve()
 
 

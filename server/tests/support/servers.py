@@ -44,11 +44,11 @@ def build_environment(settings):
 
 
 @contextmanager
-def run_serve_command(settings, *options, **environment):
+def run_serve_command(settings, *options, log_file=None, **environment):
     """Run `wardiya serve` as a process. It has the real clock, and runs the jobs."""
     port = find_free_port()
     command = [str(Path(sys.executable).with_name("wardiya")), "serve", f"--port={port}"]
     with run_process(
-        [*command, *options], port, build_environment(settings) | environment
+        [*command, *options], port, build_environment(settings) | environment, log_file
     ) as server:
         yield server

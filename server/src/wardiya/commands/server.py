@@ -63,6 +63,8 @@ def serve_api(
         workers=workers,
         ssl_certfile=ssl_certfile,
         ssl_keyfile=ssl_keyfile,
+        # With the default of 5 s, a busy host kills each worker while it is still importing.
+        timeout_worker_healthcheck=60,
         log_config=None,
         # Paths and query strings contain account references.
         access_log=False,

@@ -27,5 +27,5 @@ def decode_token(settings: Settings, audience: str, token: str) -> dict[str, Any
         return jwt.decode(token, _load_key(settings), [_ALGORITHM], audience=audience)
     except jwt.ExpiredSignatureError:
         raise UnauthorizedError("token_expired", f"The {audience} token has expired") from None
-    except jwt.InvalidTokenError:
+    except (jwt.InvalidTokenError, UnicodeEncodeError):
         raise UnauthorizedError("invalid_token", f"Not a valid {audience} token") from None
