@@ -12,6 +12,7 @@ import type { AppServices, SessionTask } from '../services.interface';
 import { observeState } from '../state.util';
 import { retryUntilResolved } from '../timing.util';
 import { runtimeActions } from './runtime.slice';
+import { selectIsOnline } from './session.selector';
 
 const MAX_CACHE_READ_COUNT = 3;
 
@@ -27,11 +28,13 @@ function resumeOnSignals(services: AppServices): Unsubscribe[] {
   );
   return [
     () => foregroundSubscription.remove(),
-    adapters.network.onChange(isConnected =>
-      isConnected
-        ? resumeSync()
-        : store.dispatch(runtimeActions.setOnline(false)),
-    ),
+    adapters.network.onChange(isConnected => {
+      if (!isConnected) {
+        store.dispatch(runtimeActions.setOnline(false));
+      } else if (!selectIsOnline(store.getState())) {
+        resumeSync();
+      }
+    }),
     realtime.onConnect(() => queue.flushQueue()),
   ];
 }
