@@ -1,5 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -17,6 +17,9 @@ jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
 // The bottom sheet passes dependency arrays for the browser, and Reanimated warns about each one.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own hook yields to the event loop first, where a list's timer fires outside act().
+afterEach(cleanup);
 
 // React Query arms a garbage collection timer even for a query that has left the cache.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

@@ -1,4 +1,4 @@
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 
 import { App } from '../../src/app';
 import { APP_MODULES } from '../../src/modules';
@@ -25,10 +25,7 @@ const probeModule: AppModule = {
 };
 APP_MODULES.push(probeModule);
 
-afterEach(() => {
-  cleanup();
-  stopLaunchedApps();
-});
+afterEach(stopLaunchedApps);
 
 export interface RenderedApp extends LaunchedApp {
   /** Runs `action` with the root navigation, to open a screen or a tab directly. */

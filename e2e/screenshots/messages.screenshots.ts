@@ -68,7 +68,7 @@ test('a long instruction during a trip', async ({ phone, server, dispatcherApi }
   await phone.setPosition({ lat: 25.202, lng: 55.27, speedMps: 10 });
   await phone.signIn(DRIVER_STAFF_ID);
   await phone.pressKey('today:continueTrip');
-  await phone.saveScreenshot('trip-instruction');
+  await phone.saveScreenshot('trip-instruction-long');
   await phone.pressKey('message:instruction.readAll');
   await phone.saveScreenshot('trip-instruction-expanded');
 });

@@ -15,6 +15,7 @@ export interface TripActions {
   startTrip(): void;
   endTrip(): void;
   addFare(): void;
+  openFares(): void;
   openStopList(): void;
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,10 +14,23 @@ type ToastTone = 'success' | 'danger';
 
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
+let topOffsetOverride: number | undefined;
+
+/** While the caller is mounted, toasts start `offset` points from the top of the window. */
+export function useToastOffset(offset: number): void {
+  useEffect(() => {
+    topOffsetOverride = offset;
+    return () => {
+      topOffsetOverride = undefined;
+    };
+  }, [offset]);
+}
+
 export function showToast(tone: ToastTone, text: string): void {
   Toast.show({
     type: tone,
     text1: text,
+    topOffset: topOffsetOverride,
     visibilityTime: tone === 'danger' ? 5_000 : 2_000,
   });
   AccessibilityInfo.announceForAccessibility(text);

@@ -170,6 +170,15 @@ it('saves a preset cash fare in three taps', async () => {
   );
 });
 
+it('opens the fares from the stop list between stops', async () => {
+  await openTrip();
+  await pressButton(/Next stop · 1 of 3/);
+
+  await pressButton(/fares/i);
+
+  expect(await screen.findByText(/^Trip 1 · to /)).toBeOnTheScreen();
+});
+
 describe('at a stop', () => {
   it('warns above capacity and still saves the count', async () => {
     const vehicle = { ...buildShift().vehicle, capacity: 1 };

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  IconCircle,
-  ListGroup,
-  ListRow,
-  useAppNavigation,
-  useFormatters,
-} from '../../../shared';
+import { IconCircle, ListGroup, ListRow, useFormatters } from '../../../shared';
 import { summarizeFares, useShiftFares } from '../../fare';
 import type { Trip } from '../../shift';
 
-export function FaresRow({ trip }: { trip: Trip }): ReactElement {
+export function FaresRow({
+  trip,
+  onPress,
+}: {
+  trip: Trip;
+  onPress(): void;
+}): ReactElement {
   const { t } = useTranslation('driving');
   const format = useFormatters();
-  const navigation = useAppNavigation();
   const { data: fares } = useShiftFares(trip.shiftId);
   const { count, totalFils, pendingCount } = summarizeFares(
     fares?.filter(fare => fare.tripId === trip.id) ?? [],
@@ -32,12 +31,7 @@ export function FaresRow({ trip }: { trip: Trip }): ReactElement {
         subtitle={
           pendingCount > 0 ? t('fares.pending', { pendingCount }) : undefined
         }
-        onPress={() =>
-          navigation.navigate('Fares', {
-            shiftId: trip.shiftId,
-            tripId: trip.id,
-          })
-        }
+        onPress={onPress}
       />
     </ListGroup>
   );

@@ -8,7 +8,14 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner, createStyles, SPACING, SyncBanner } from '../../../shared';
+import {
+  Banner,
+  createStyles,
+  SPACING,
+  SyncBanner,
+  useAppNavigation,
+  useToastOffset,
+} from '../../../shared';
 import { AddFareSheet } from '../../fare';
 import { LocationOffBanner } from '../../guidance';
 import { InstructionCard } from '../../message';
@@ -18,6 +25,7 @@ import type {
   TripDetails,
 } from '../driving.interface';
 import { useKeepAwake } from '../hooks/keep-awake.hook';
+import { useIsInstructionPrioritized } from '../hooks/layout.hook';
 import { useMapAvailability } from '../hooks/map-availability.hook';
 import { useTripLifecycle } from '../hooks/trip-lifecycle.hook';
 import { CountdownCard } from './countdown-card.component';
@@ -39,6 +47,7 @@ export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
   const { shift, trip, route } = details;
   const { t } = useTranslation('driving');
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const isRunning = trip.status === 'running';
@@ -52,7 +61,9 @@ export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
     panel: 0,
   });
   const lifecycle = useTripLifecycle(details);
+  const isInstructionPrioritized = useIsInstructionPrioritized();
   useKeepAwake(isShiftActive);
+  useToastOffset(heights.header + SPACING.sm);
 
   const cameraMode = selectedMode ?? (isRunning ? 'follow' : 'overview');
   const mapHeight = Math.max(
@@ -73,6 +84,10 @@ export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
       lifecycle.startTrip();
     },
     addFare: () => setOpenSheet('fare'),
+    openFares() {
+      closeSheet();
+      navigation.navigate('Fares', { shiftId: shift.id, tripId: trip.id });
+    },
     openStopList: () => setOpenSheet('stops'),
   };
 
@@ -93,7 +108,11 @@ export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
         onUserPan={() => setSelectedMode('free')}
       />
       <View
-        style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
+        style={[
+          styles.header,
+          isInstructionPrioritized && styles.tallHeader,
+          { paddingTop: insets.top + SPACING.sm },
+        ]}
         onLayout={measureHeight('header')}
       >
         <View style={styles.card}>
@@ -104,20 +123,22 @@ export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
           )}
         </View>
         <InstructionCard style={styles.instruction} />
-        <ScrollView
-          style={styles.notices}
-          contentContainerStyle={styles.noticeList}
-        >
-          <SyncBanner />
-          {isShiftActive && !isRunning && <LocationOffBanner />}
-          {isMapUnavailable && (
-            <Banner
-              icon="map-outline"
-              tone="neutral"
-              text={t('map.unavailable')}
-            />
-          )}
-        </ScrollView>
+        {!isInstructionPrioritized && (
+          <ScrollView
+            style={styles.notices}
+            contentContainerStyle={styles.noticeList}
+          >
+            <SyncBanner />
+            {isShiftActive && !isRunning && <LocationOffBanner />}
+            {isMapUnavailable && (
+              <Banner
+                icon="map-outline"
+                tone="neutral"
+                text={t('map.unavailable')}
+              />
+            )}
+          </ScrollView>
+        )}
       </View>
       <View style={styles.mapArea}>
         <MapControls
@@ -144,6 +165,7 @@ export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
       <StopListSheet
         details={details}
         isOpen={openSheet === 'stops'}
+        onOpenFares={actions.openFares}
         onClose={closeSheet}
       />
       <AddFareSheet
@@ -158,6 +180,7 @@ export function LiveTrip({ details }: { details: TripDetails }): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { maxHeight: '45%', pointerEvents: 'box-none' },
+  tallHeader: { maxHeight: '54%' },
   card: { paddingHorizontal: SPACING.gap },
   instruction: { marginHorizontal: SPACING.gap, marginTop: SPACING.sm },
   notices: { flexGrow: 0 },

@@ -60,6 +60,7 @@ export function TripRecord({
   const { shift, trip, route } = details;
   const { t } = useTranslation('driving');
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const format = useFormatters();
   const { passengerCount, onTimePercent } = summarizeTrips(
     [trip],
@@ -117,7 +118,15 @@ export function TripRecord({
                 />
               </Row>
             </Card>
-            <FaresRow trip={trip} />
+            <FaresRow
+              trip={trip}
+              onPress={() =>
+                navigation.navigate('Fares', {
+                  shiftId: shift.id,
+                  tripId: trip.id,
+                })
+              }
+            />
           </>
         )}
         <Card style={styles.stops}>

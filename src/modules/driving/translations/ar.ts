@@ -82,7 +82,7 @@ export const ar: ArabicTranslations<typeof en> = {
   stops: {
     title: 'كل المحطات',
     planned: 'الموعد {{time}}',
-    counts: 'صعود {{boarded}} · نزول {{alighted}}',
+    counts: 'صعود\u00A0{{boarded}} · نزول\u00A0{{alighted}}',
     skipped: 'تم تجاوزها',
     next: 'التالية',
     arrivedHere: 'وصلت إلى هذه المحطة',
@@ -106,6 +106,6 @@ export const ar: ArabicTranslations<typeof en> = {
     stopsServed: 'المحطات المخدومة',
     cancelled: 'أُلغيت هذه الرحلة.',
     lastTrip: 'كانت هذه رحلتك الأخيرة. أنهِ ورديتك من شاشة اليوم.',
-    openToday: 'الانتقال إلى اليوم',
+    openToday: 'فتح شاشة اليوم',
   },
 };

@@ -10,17 +10,16 @@ import {
   launchApp,
   stopLaunchedApps,
   type LaunchedApp,
-  type LaunchOptions,
 } from '../../../../dev/testing/launch-app';
 import {
   buildShift,
   buildToday,
 } from '../../../../dev/testing/shift-factories';
-import type { FakePosition } from '../../../../dev/fakes/location.fake';
 import { sessionActions, settingsActions } from '../../../core';
 import { endShift, getCurrentShift } from '../../shift';
 import { endTrip } from '../../trip';
 import { isBusMoving, selectGpsStatus, selectProgress } from '..';
+import { driveThrough, launchWithShift } from './tracking.support';
 
 const HOUR_MS = 3_600_000;
 
@@ -34,30 +33,6 @@ afterEach(() => {
   stopLaunchedApps();
   jest.useRealTimers();
 });
-
-async function launchWithShift(
-  shift = buildRunningShift(),
-  options: LaunchOptions = {},
-): Promise<LaunchedApp> {
-  const app = await launchApp({
-    handlers: { 'GET /shifts/today': buildToday(shift) },
-    ...options,
-  });
-  await jest.advanceTimersByTimeAsync(100);
-  return app;
-}
-
-/** Each position lasts `durationMs`. */
-async function driveThrough(
-  { adapters }: LaunchedApp,
-  positions: (FakePosition | null)[],
-  durationMs = 2_000,
-): Promise<void> {
-  for (const position of positions) {
-    adapters.location.setPosition(position);
-    await jest.advanceTimersByTimeAsync(durationMs);
-  }
-}
 
 function getArrivals({ http }: LaunchedApp) {
   return http

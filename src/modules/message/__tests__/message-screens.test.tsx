@@ -123,6 +123,25 @@ describe("a driver's thread", () => {
   });
 });
 
+it("opens the driver's shift from a dispatcher's thread", async () => {
+  const shift = buildActiveShift();
+  const { http, navigateWith } = await renderApp({
+    user: buildUser({ id: 'dispatcher-1', role: 'dispatcher' }),
+    handlers: {
+      [`GET /threads/${shift.driverId}`]: { driver: buildUser() },
+      'GET /messages': EMPTY_PAGE,
+      'GET /shifts': { items: [shift], nextCursor: null },
+    },
+  });
+  await navigateWith(navigation =>
+    navigation.navigate('DriverThread', { driverId: shift.driverId }),
+  );
+
+  await pressButton('Open today’s shift');
+
+  expect(http.getRequests(`GET /shifts/${shift.id}`)).not.toEqual([]);
+});
+
 describe('a broadcast', () => {
   async function composeBroadcast(recipientCount: number) {
     const app = await renderApp({

@@ -133,6 +133,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.bannerSurface,
   },
   filling: { flex: 1 },
-  text: { flexGrow: 0, maxHeight: 106 },
+  text: { flexGrow: 0, minHeight: 28, maxHeight: 106 },
   button: { minHeight: SIZE.tripTouch },
 }));

@@ -1,6 +1,12 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { CURSOR_PAGING, type AppServices, type QueryMeta } from '../../../core';
+import {
+  CURSOR_PAGING,
+  type AppServices,
+  type QueryMeta,
+  type User,
+} from '../../../core';
+import { isShiftOpen } from '../../shift';
 import type { MessageContent } from '../message.interface';
 import { addPendingMessage } from '../utils/thread.util';
 
@@ -99,5 +105,20 @@ export function buildThreadQuery({ api }: AppServices, driverId: string) {
     queryKey: messageKeys.thread(driverId),
     queryFn: () =>
       api.get('/threads/{driver_id}', { path: { driver_id: driverId } }),
+  });
+}
+
+/** The driver's first active or assigned shift of today. */
+export function buildOpenShiftQuery(
+  { api }: AppServices,
+  driver: User | undefined,
+) {
+  return queryOptions({
+    queryKey: ['thread-shift', driver?.id],
+    queryFn: () => api.get('/shifts', { query: { search: driver?.staffId } }),
+    select: ({ items }) =>
+      items.find(shift => shift.driverId === driver?.id && isShiftOpen(shift)),
+    enabled: driver !== undefined,
+    meta: { events: ['shift:updated'] },
   });
 }

@@ -35,6 +35,7 @@ export const ar: ArabicTranslations<typeof en> = {
   },
   threads: {
     newMessage: 'رسالة جديدة',
+    openShift: 'فتح وردية اليوم',
     sendInstruction: 'إرسال توجيه',
     you: 'أنت',
     preview: '{{name}}: {{body}}',

@@ -32,6 +32,7 @@ export const en = {
   },
   threads: {
     newMessage: 'New message',
+    openShift: 'Open today’s shift',
     sendInstruction: 'Send an instruction',
     you: 'You',
     preview: '{{name}}: {{body}}',

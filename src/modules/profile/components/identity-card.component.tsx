@@ -38,7 +38,12 @@ export function IdentityCard({
           <AppText variant="barTitle" numberOfLines={2}>
             {user.name}
           </AppText>
-          <AppText variant="metadata" color="secondary">
+          <AppText
+            variant="metadata"
+            color="secondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {t('staffId', { staffId: user.staffId })}
           </AppText>
         </Column>

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const ar: ArabicTranslations<typeof en> = {
   title: 'ملفي',
   openSettings: 'الإعدادات',
-  staffId: 'الرقم الوظيفي {{staffId}}',
+  staffId: 'الرقم {{staffId}}',
   showCard: 'عرض رمز بطاقة الموظف',
   percent: '{{value}}%',
   ratingCount_zero: 'لا تقييمات',
@@ -48,7 +48,7 @@ export const ar: ArabicTranslations<typeof en> = {
     onTime: '{{value}}% في الموعد',
     emptyTitle: 'لا ورديات سابقة بعد',
     emptyMessage: 'تظهر كل وردية هنا بعد انتهائها.',
-    openToday: 'الانتقال إلى اليوم',
+    openToday: 'فتح شاشة اليوم',
   },
   ratings: {
     title: 'تقييماتي',

@@ -1,7 +1,7 @@
 export const en = {
   title: 'Profile',
   openSettings: 'Settings',
-  staffId: 'Staff ID {{staffId}}',
+  staffId: 'ID {{staffId}}',
   showCard: 'Show staff card QR',
   percent: '{{value}}%',
   ratingCount_one: '{{count}} rating',

@@ -12,9 +12,9 @@ export const ar: ArabicTranslations<typeof en> = {
   tripCount_zero: 'لا رحلات',
   tripCount_one: 'رحلة واحدة',
   tripCount_two: 'رحلتان',
-  tripCount_few: '{{count}} رحلات',
-  tripCount_many: '{{count}} رحلة',
-  tripCount_other: '{{count}} رحلة',
+  tripCount_few: '{{count}}\u00A0رحلات',
+  tripCount_many: '{{count}}\u00A0رحلة',
+  tripCount_other: '{{count}}\u00A0رحلة',
   capacity: 'السعة {{capacity}}',
   flagged: 'وصلت سجلات بعد إغلاق هذه الوردية، وحُفظت ليراجعها مركز التحكم.',
   errors: {

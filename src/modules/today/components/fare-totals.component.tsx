@@ -19,13 +19,12 @@ import {
   useFormatters,
   type QueryState,
 } from '../../../shared';
-import { summarizeFares, type FareView } from '../../fare';
-
-const METHOD_ICONS = [
-  ['cash', 'cash-outline'],
-  ['card', 'card-outline'],
-  ['postpaid', 'time-outline'],
-] as const;
+import {
+  FARE_METHODS,
+  METHOD_APPEARANCES,
+  summarizeFares,
+  type FareView,
+} from '../../fare';
 
 /** The cash to hand in, and the shift's fares by method. */
 export function FareTotals({
@@ -46,7 +45,7 @@ export function FareTotals({
         onPress={refetch}
       />
     ) : (
-      <Skeleton cardHeight={88} rowCount={METHOD_ICONS.length} />
+      <Skeleton cardHeight={88} rowCount={FARE_METHODS.length} />
     );
   }
   const cash = format.formatMoney(summarizeFares(fares).filsByMethod.cash);
@@ -69,14 +68,19 @@ export function FareTotals({
       </Row>
       <SectionHeader title={t('summary.fares')} />
       <ListGroup>
-        {METHOD_ICONS.map(([method, icon]) => {
+        {FARE_METHODS.map(method => {
           const { count, totalFils } = summarizeFares(
             fares.filter(fare => fare.method === method),
           );
           return (
             <ListRow
               key={method}
-              leading={<IconCircle icon={icon} tone="neutral" />}
+              leading={
+                <IconCircle
+                  icon={METHOD_APPEARANCES[method].icon}
+                  tone="neutral"
+                />
+              }
               title={t(`fare:methods.${method}`)}
               subtitle={t('summary.fareCount', { count })}
               trailing={

@@ -107,7 +107,7 @@ export function ShiftCardHeader({
           variant={isNarrow ? 'title' : 'subheading'}
           weight="semibold"
           color="onNavy"
-          numberOfLines={2}
+          numberOfLines={3}
           style={styles.flexible}
         >
           {format.formatName(shift.route)}

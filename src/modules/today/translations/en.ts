@@ -53,6 +53,7 @@ export const en = {
     reportHint: 'Breakdown, accident, delay',
   },
   empty: {
+    titleAfterShift: 'No further shift assigned',
     title: 'No shift assigned today',
     message:
       'When dispatch assigns you a shift, it appears here straight away.',
@@ -82,9 +83,8 @@ export const en = {
     fares: 'Fares',
     fareCount_one: '{{count}} fare',
     fareCount_other: '{{count}} fares',
-    unsent_one: '{{count}} item not sent yet',
-    unsent_other: '{{count}} items not sent yet',
-    unsentHint: 'Saved on this phone. Stay signed in until they are sent.',
+    unsent: 'Not everything is sent yet',
+    unsentHint: 'It is saved on this phone. Stay signed in until it is sent.',
     allSent: 'Everything is sent',
     allSentHint: 'Dispatch has all records of this shift',
     viewTrips: 'View trips',

@@ -104,12 +104,18 @@ export function TripTimelineItem({
         style={[styles.card, trip.status === 'running' && styles.runningCard]}
       >
         <Column flex={1} gap={1}>
-          <AppText
-            variant="subheading"
-            color={trip.status === 'cancelled' ? 'muted' : 'text'}
-          >
-            {format.formatTimeRange(trip.plannedStart, trip.plannedEnd)}
-          </AppText>
+          <Row justify="space-between" gap={SPACING.xs} style={styles.heading}>
+            <AppText
+              variant="subheading"
+              color={trip.status === 'cancelled' ? 'muted' : 'text'}
+            >
+              {format.formatTimeRange(trip.plannedStart, trip.plannedEnd)}
+            </AppText>
+            <StatusChip
+              label={t(`status.${trip.status}`)}
+              tone={STATUS_TONES[trip.status]}
+            />
+          </Row>
           {lastStop && (
             <AppText variant="label" weight="medium" numberOfLines={2}>
               {t('destination', { name: format.formatName(lastStop) })}
@@ -121,10 +127,6 @@ export function TripTimelineItem({
             </AppText>
           ) : null}
         </Column>
-        <StatusChip
-          label={t(`status.${trip.status}`)}
-          tone={STATUS_TONES[trip.status]}
-        />
         {onPress && <Icon name="chevron-forward" color="muted" size={18} />}
       </Touchable>
     </Row>
@@ -159,5 +161,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  heading: { flexWrap: 'wrap' },
   runningCard: { borderColor: colors.primary },
 }));

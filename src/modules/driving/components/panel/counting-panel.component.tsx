@@ -118,7 +118,7 @@ export function CountingPanel({
     >
       <CountSteppers trip={trip} stopId={stop.id} />
       <LoadMeter load={trip.load} capacity={shift.vehicle.capacity} />
-      <FaresRow trip={trip} />
+      <FaresRow trip={trip} onPress={actions.openFares} />
       <StopInstruction text={stop.instruction} />
     </Panel>
   );

@@ -7,6 +7,7 @@ import {
   openTab,
   RouteBadge,
   Row,
+  SPACING,
   Statistic,
   useAppNavigation,
   useFormatters,
@@ -65,7 +66,7 @@ export function DeparturePanel({
         />
       }
     >
-      <Row gap={0}>
+      <Row gap={SPACING.sm}>
         <Statistic
           value={format.formatTime(trip.plannedStart)}
           label={t('departure.departs')}
@@ -74,7 +75,11 @@ export function DeparturePanel({
           value={format.formatTime(trip.plannedEnd)}
           label={t('departure.arrives')}
         />
-        <Statistic value={route.stops.length} label={t('departure.stops')} />
+        <Statistic
+          flex={0.8}
+          value={route.stops.length}
+          label={t('departure.stops')}
+        />
         <Statistic
           value={format.formatDistance(route.version.lengthM)}
           label={t('departure.length')}

@@ -12,6 +12,7 @@ import {
 } from '../../../../shared';
 import { recordArrival } from '../../../trip';
 import type { StopPanelProps } from '../../driving.interface';
+import { useIsInstructionPrioritized } from '../../hooks/layout.hook';
 import { NextStopStatistics } from './next-stop-statistics.component';
 import { Panel } from './panel.component';
 import { buttonStyles } from './panel.style';
@@ -28,6 +29,7 @@ export function NextStopPanel({
   const format = useFormatters();
   const services = useServices();
   const awaitWrite = useAwaitWrite();
+  const isInstructionPrioritized = useIsInstructionPrioritized();
   const excess = trip.load - shift.vehicle.capacity;
 
   return (
@@ -51,22 +53,24 @@ export function NextStopPanel({
             }
             style={buttonStyles.main}
           />
-          <Row gap={10}>
-            <Button
-              variant="tinted"
-              icon="add"
-              label={t('fares.add')}
-              onPress={actions.addFare}
-              style={buttonStyles.half}
-            />
-            <Button
-              variant="outline"
-              icon="flag-outline"
-              label={t('end.action')}
-              onPress={actions.endTrip}
-              style={buttonStyles.half}
-            />
-          </Row>
+          {!isInstructionPrioritized && (
+            <Row gap={10}>
+              <Button
+                variant="tinted"
+                icon="add"
+                label={t('fares.add')}
+                onPress={actions.addFare}
+                style={buttonStyles.half}
+              />
+              <Button
+                variant="outline"
+                icon="flag-outline"
+                label={t('end.action')}
+                onPress={actions.endTrip}
+                style={buttonStyles.half}
+              />
+            </Row>
+          )}
         </>
       }
     >

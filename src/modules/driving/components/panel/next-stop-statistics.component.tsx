@@ -65,7 +65,7 @@ export function NextStopStatistics({
   const isDistanceKnown = hasFix && direction.kind !== 'returnToRoute';
 
   return (
-    <Row gap={SPACING.xs}>
+    <Row gap={SPACING.sm}>
       <Statistic
         value={isDistanceKnown ? format.formatDistance(distanceM) : '—'}
         label={t('nextStop.distance')}
@@ -86,7 +86,7 @@ export function NextStopStatistics({
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: 80,
+    minWidth: 72,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 5,
     borderRadius: RADIUS.card - 2,

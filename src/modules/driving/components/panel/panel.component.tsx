@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   Directions,
   Gesture,
@@ -19,8 +19,7 @@ import {
   SPACING,
   Touchable,
 } from '../../../../shared';
-
-const COMPACT_WINDOW_HEIGHT = 720;
+import { useIsCompact } from '../../hooks/layout.hook';
 
 interface PanelProps {
   label: string;
@@ -46,10 +45,7 @@ export function Panel({
   const { t } = useTranslation('driving');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const gap =
-    useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
-      ? SPACING.sm
-      : SPACING.gap;
+  const gap = useIsCompact() ? SPACING.sm : SPACING.gap;
   const swipeUp = Gesture.Fling()
     .direction(Directions.UP)
     .runOnJS(true)

@@ -21,6 +21,6 @@ export function RunningPanel(props: {
   const stop = stops[stopIndex];
   const StopPanel = currentStopIndex === null ? NextStopPanel : CountingPanel;
   return stop ? (
-    <StopPanel {...props} stop={stop} stopIndex={stopIndex} />
+    <StopPanel key={stopIndex} {...props} stop={stop} stopIndex={stopIndex} />
   ) : null;
 }

@@ -6,6 +6,7 @@ import { AppText, Button, Sheet, useAwaitWrite } from '../../../../shared';
 import type { TripStop } from '../../../guidance';
 import { recordArrival } from '../../../trip';
 import type { TripDetails } from '../../driving.interface';
+import { FaresRow } from '../fares-row.component';
 import { buttonStyles } from '../panel/panel.style';
 import { StopInstruction } from '../panel/stop-instruction.component';
 import { CountSteppers } from './count-steppers.component';
@@ -15,12 +16,14 @@ import type { StopStatus } from './stop-row.component';
 interface StopListSheetProps {
   details: TripDetails;
   isOpen: boolean;
+  onOpenFares(): void;
   onClose(): void;
 }
 
 export function StopListSheet({
   details,
   isOpen,
+  onOpenFares,
   onClose,
 }: StopListSheetProps): ReactElement {
   const { trip } = details;
@@ -56,6 +59,7 @@ export function StopListSheet({
 
   return (
     <Sheet isTall isOpen={isOpen} title={t('stops.title')} onClose={onClose}>
+      {isRunning && <FaresRow trip={trip} onPress={onOpenFares} />}
       {isRunning && (
         <AppText variant="metadata" color="secondary">
           {t('stops.hint')}

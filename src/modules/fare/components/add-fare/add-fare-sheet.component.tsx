@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   AppText,
@@ -12,6 +13,7 @@ import {
   toFils,
   useFormatters,
   useOpenCount,
+  useTheme,
 } from '../../../../shared';
 import { AccountDuesWarning, useRecentAccounts } from '../../../dues';
 import { FARE_METHODS, METHOD_APPEARANCES } from '../../fare.constant';
@@ -35,6 +37,7 @@ function AddFareForm({
 }: AddFareSheetProps): ReactElement {
   const { t } = useTranslation(['fare', 'common']);
   const format = useFormatters();
+  const { isRtl } = useTheme();
   const recentAccounts = useRecentAccounts();
   const viewModel = useAddFareViewModel(tripId, onClose);
   const { control, method, preset } = viewModel;
@@ -64,7 +67,12 @@ function AddFareForm({
           keyboardType="decimal-pad"
         />
       ) : (
-        <Row align="baseline" justify="center" gap={6}>
+        <Row
+          align="baseline"
+          justify="center"
+          gap={6}
+          style={isRtl && styles.currencyLast}
+        >
           <AppText variant="subheading" color="secondary">
             {t('common:units.currency')}
           </AppText>
@@ -110,3 +118,7 @@ function AddFareForm({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  currencyLast: { flexDirection: 'row-reverse' },
+});

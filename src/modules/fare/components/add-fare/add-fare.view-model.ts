@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { createLocalId, useServerConfig, useServices } from '../../../../core';
 import {
   buildAccountKey,
+  normalizeDigits,
   showToast,
   toDecimalString,
   toFils,
@@ -52,7 +53,7 @@ function useFareSchema() {
       return {
         method,
         fils,
-        accountRef: isPostpaid ? accountRef.trim() : undefined,
+        accountRef: isPostpaid ? normalizeDigits(accountRef) : undefined,
       };
     });
 }

@@ -56,7 +56,8 @@ export function FaresScreen(): ReactElement {
         onChange={viewModel.setFilter}
         options={FILTERS.map(value => ({
           value,
-          label: `${t(`filters.${value}`)} ${viewModel.getFares(value).length}`,
+          label: t(`filters.${value}`),
+          count: viewModel.getFares(value).length,
         }))}
       />
     </>

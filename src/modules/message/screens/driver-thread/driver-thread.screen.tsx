@@ -8,7 +8,7 @@ import { useDriverThreadViewModel } from './driver-thread.view-model';
 
 export function DriverThreadScreen(): ReactElement {
   const { t } = useTranslation(['message', 'common']);
-  const { driver, draft, thread, composeInstruction } =
+  const { driver, draft, thread, openShift, composeInstruction } =
     useDriverThreadViewModel();
   return (
     <Screen
@@ -16,11 +16,20 @@ export function DriverThreadScreen(): ReactElement {
       subtitle={driver?.staffId}
       actions={
         driver?.active && (
-          <IconButton
-            icon="megaphone-outline"
-            label={t('threads.sendInstruction')}
-            onPress={composeInstruction}
-          />
+          <>
+            {openShift && (
+              <IconButton
+                icon="calendar-outline"
+                label={t('threads.openShift')}
+                onPress={openShift}
+              />
+            )}
+            <IconButton
+              icon="megaphone-outline"
+              label={t('threads.sendInstruction')}
+              onPress={composeInstruction}
+            />
+          </>
         )
       }
       footer={

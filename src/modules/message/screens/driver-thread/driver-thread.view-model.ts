@@ -8,7 +8,10 @@ import {
 } from '../../../../shared';
 import { useDraft } from '../../hooks/draft.hook';
 import { useThread } from '../../hooks/thread.hook';
-import { buildThreadQuery } from '../../repositories/message.repository';
+import {
+  buildOpenShiftQuery,
+  buildThreadQuery,
+} from '../../repositories/message.repository';
 import { sendDispatchMessage } from '../../services/message-actions.service';
 
 export function useDriverThreadViewModel() {
@@ -16,6 +19,7 @@ export function useDriverThreadViewModel() {
   const navigation = useAppNavigation();
   const { driverId } = useScreenParams<'DriverThread'>();
   const driver = useQuery(buildThreadQuery(services, driverId)).data?.driver;
+  const shift = useQuery(buildOpenShiftQuery(services, driver)).data;
   const draft = useDraft(message =>
     sendDispatchMessage(services, { ...message, toDriverId: driverId }),
   );
@@ -25,6 +29,9 @@ export function useDriverThreadViewModel() {
     driver,
     draft,
     thread: useThread(driverId),
+    openShift:
+      shift &&
+      (() => navigation.navigate('PlannedShift', { shiftId: shift.id })),
     composeInstruction: () => navigation.navigate('Broadcast', { driver }),
   };
 }

@@ -51,7 +51,7 @@ export function ShiftSummaryScreen(): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const format = useFormatters();
   const viewModel = useShiftSummaryViewModel();
-  const { query, faresQuery, unsentCount } = viewModel;
+  const { query, faresQuery, hasUnsentItems } = viewModel;
   return (
     <Screen
       title={t('summary.title')}
@@ -69,13 +69,13 @@ export function ShiftSummaryScreen(): ReactElement {
         {shift => (
           <ScrollContent onRefresh={faresQuery.refetch}>
             <OutcomeHeading shift={shift} />
-            {unsentCount > 0 && (
+            {hasUnsentItems && (
               <ListGroup>
                 <ListRow
                   leading={
                     <IconCircle icon="cloud-upload-outline" tone="warning" />
                   }
-                  title={t('summary.unsent', { count: unsentCount })}
+                  title={t('summary.unsent')}
                   subtitle={t('summary.unsentHint')}
                   onPress={viewModel.openQueue}
                 />
@@ -99,7 +99,7 @@ export function ShiftSummaryScreen(): ReactElement {
                 subtitle={t('summary.viewTripsHint')}
                 onPress={viewModel.openDetail}
               />
-              {unsentCount === 0 && (
+              {!hasUnsentItems && (
                 <ListRow
                   leading={
                     <IconCircle icon="cloud-done-outline" tone="success" />

@@ -10,8 +10,8 @@ import { useShift, type Shift } from '../../../shift';
 interface ShiftSummaryViewModel {
   query: QueryState<Shift>;
   faresQuery: QueryState<FareView[]>;
-  /** Waiting and refused items that were recorded during the shift. */
-  unsentCount: number;
+  /** An item that was recorded during the shift is waiting or refused. */
+  hasUnsentItems: boolean;
   openQueue(): void;
   openDetail(): void;
   closeSummary(): void;
@@ -26,14 +26,14 @@ export function useShiftSummaryViewModel(): ShiftSummaryViewModel {
   // A driver who was offline kept recording after a dispatcher or the job ended the shift.
   const endMs =
     actualEnd && endSource === 'driver' ? Date.parse(actualEnd) : Infinity;
-  const unsentItems = useAppSelector(selectUnsentItems).filter(({ body }) => {
+  const hasUnsentItems = useAppSelector(selectUnsentItems).some(({ body }) => {
     const recordedMs = Date.parse(body.recordedAt);
     return recordedMs >= startMs && recordedMs <= endMs;
   });
   return {
     query,
     faresQuery: useShiftFares(shiftId),
-    unsentCount: unsentItems.length,
+    hasUnsentItems,
     openQueue: () => navigation.navigate('Queue'),
     openDetail: () =>
       navigation.navigate('ShiftDetail', { shiftId }, { pop: true }),

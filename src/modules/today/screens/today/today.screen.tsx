@@ -53,7 +53,11 @@ export function TodayScreen(): ReactElement {
             ) : (
               <EmptyState
                 icon="cafe-outline"
-                title={t('empty.title')}
+                title={t(
+                  closedShift?.actualStart
+                    ? 'empty.titleAfterShift'
+                    : 'empty.title',
+                )}
                 message={t('empty.message')}
                 action={{
                   label: t('empty.action'),
