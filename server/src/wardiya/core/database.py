@@ -23,6 +23,15 @@ logger = structlog.get_logger()
 TRANSIENT_ERRORS = (exc.InterfaceError, exc.OperationalError, exc.TimeoutError)
 
 _COMMIT_ACTIONS_KEY = "commit_actions"
+_CONNECTION_SETTINGS = (
+    "timezone=UTC",
+    # JIT compilation adds over 100 ms to queries that run in a few.
+    "jit=off",
+    # The default page cost assumes a spinning disk, and makes a driver's reads scan whole tables.
+    "random_page_cost=1.1",
+    # A parallel plan starts processes for a read of a few hundred rows.
+    "max_parallel_workers_per_gather=0",
+)
 
 
 def report_transient_error(error: Exception) -> UnavailableError:
@@ -49,8 +58,7 @@ class Database:
             max_overflow=0,
             hide_parameters=True,
             connect_args={
-                # JIT compilation adds over 100 ms to queries that run in a few.
-                "options": "-c timezone=UTC -c jit=off",
+                "options": " ".join(f"-c {setting}" for setting in _CONNECTION_SETTINGS),
                 # The defaults wait minutes for a host that has stopped answering.
                 "connect_timeout": 10,
                 "tcp_user_timeout": 30_000,

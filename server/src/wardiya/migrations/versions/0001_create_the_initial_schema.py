@@ -11,6 +11,8 @@ down_revision = None
 def upgrade() -> None:
     # The exclusion constraints on shifts compare UUIDs in a GiST index.
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    # The search by part of an account uses a trigram index.
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "account_pauses",
         sa.Column("account_key", sa.Text(), nullable=False),
