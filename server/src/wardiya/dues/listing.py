@@ -11,7 +11,7 @@ from wardiya.core.pagination import Page, PageRequest, fetch_page
 from wardiya.dues.filters import build_due_conditions
 from wardiya.dues.models import AccountPause
 from wardiya.dues.schemas import AccountSummaryResponse, DueFilter, DueResponse
-from wardiya.fares.models import Fare
+from wardiya.fares.models import IS_POSTPAID, Fare
 from wardiya.routes.models import Route
 from wardiya.trips.models import Trip
 from wardiya.users.models import Principal, User
@@ -66,7 +66,7 @@ async def list_recent_account_refs(session: AsyncSession, driver: Principal) -> 
     """Return the accounts of the driver's latest post-paid fares, settled or not, newest first."""
     rows = await session.execute(
         select(Fare.account_key, Fare.account_ref)
-        .where(Fare.driver_id == driver.id, Fare.account_key.is_not(None), Fare.voided_at.is_(None))
+        .where(Fare.driver_id == driver.id, IS_POSTPAID, Fare.voided_at.is_(None))
         .order_by(Fare.created_at.desc())
         .limit(RECENT_FARE_COUNT)
     )

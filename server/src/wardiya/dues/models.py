@@ -19,7 +19,7 @@ class Settlement(Entity):
 
     dispatcher_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     settled_at: Mapped[datetime]
-    receipt_number: Mapped[str | None]
+    receipt_number: Mapped[str | None] = mapped_column(index=True)
 
 
 class SettlementFare(Base):

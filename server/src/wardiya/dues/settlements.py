@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import ColumnElement, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.clock import get_now
@@ -21,7 +21,7 @@ from wardiya.dues.locking import IS_REVERSED, lock_dues, lock_fares
 from wardiya.dues.models import AccountEventKind, Settlement, SettlementFare, SettlementReversal
 from wardiya.dues.notification_fares import recount_fares
 from wardiya.dues.schemas import AccountLabel, ReversalCreate, SettlementCreate, SettlementResponse
-from wardiya.fares.models import Fare, FareStatus
+from wardiya.fares.models import IS_POSTPAID, Fare, FareStatus
 from wardiya.users.models import Principal, User
 
 
@@ -133,18 +133,27 @@ async def reverse_settlement(
     return reversal
 
 
+async def _build_settlement_condition(session: AsyncSession, search: str) -> ColumnElement[bool]:
+    """Match settlements by their receipt number or by one of their fares."""
+    has_matching_fare = exists().where(
+        SettlementFare.settlement_id == Settlement.id,
+        SettlementFare.fare_id == Fare.id,
+        IS_POSTPAID,
+        await build_search_condition(session, search),
+    )
+    has_receipt_number = Settlement.receipt_number == normalize_identifier(search)
+    # Under an OR, PostgreSQL cannot plan the EXISTS as a join and tests every settlement.
+    if await session.scalar(select(exists().where(has_receipt_number))):
+        return or_(has_receipt_number, has_matching_fare)
+    return has_matching_fare
+
+
 async def list_settlements(
     session: AsyncSession, search: str | None, page: PageRequest
 ) -> Page[SettlementResponse]:
     statement = select(Settlement).where(~IS_REVERSED)
     if search:
-        has_matching_fare = exists().where(
-            SettlementFare.settlement_id == Settlement.id,
-            SettlementFare.fare_id == Fare.id,
-            await build_search_condition(session, search),
-        )
-        has_receipt_number = Settlement.receipt_number == normalize_identifier(search)
-        statement = statement.where(or_(has_receipt_number, has_matching_fare))
+        statement = statement.where(await _build_settlement_condition(session, search))
     rows, next_cursor = await fetch_page(
         session, statement, [Settlement.settled_at, Settlement.id], page, descending=True
     )

@@ -53,6 +53,7 @@ class Fare(Entity):
 
 # A bound parameter would keep prepared statements from using the partial indexes below.
 IS_DUE = and_(Fare.status == literal_column("'pending'"), Fare.voided_at.is_(None))
+IS_POSTPAID = Fare.account_key.is_not(None)
 
 Index(
     "ix_fares_due_account",
@@ -71,11 +72,14 @@ Index(
 Index("ix_fares_due_level", Fare.notified_age_days, Fare.created_at, postgresql_where=IS_DUE)
 Index("ix_fares_due_vehicle", Fare.vehicle_id, postgresql_where=IS_DUE)
 Index("ix_fares_due_driver", Fare.driver_id, postgresql_where=IS_DUE)
+Index("ix_fares_postpaid_driver", Fare.driver_id, Fare.created_at, postgresql_where=IS_POSTPAID)
+Index("ix_fares_postpaid_vehicle", Fare.vehicle_id, postgresql_where=IS_POSTPAID)
 Index(
-    "ix_fares_postpaid_driver",
-    Fare.driver_id,
-    Fare.created_at,
-    postgresql_where=Fare.account_key.is_not(None),
+    "ix_fares_postpaid_account_trigrams",
+    Fare.account_key,
+    postgresql_using="gin",
+    postgresql_ops={"account_key": "gin_trgm_ops"},
+    postgresql_where=IS_POSTPAID,
 )
 
 

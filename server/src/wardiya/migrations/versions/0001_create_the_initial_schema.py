@@ -273,6 +273,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_settlements")),
     )
     op.create_index(
+        op.f("ix_settlements_receipt_number"), "settlements", ["receipt_number"], unique=False
+    )
+    op.create_index(
         op.f("ix_settlements_settled_at_id"), "settlements", ["settled_at", "id"], unique=False
     )
     op.create_table(
@@ -651,9 +654,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending' AND voided_at IS NULL"),
     )
     op.create_index(
+        "ix_fares_postpaid_account_trigrams",
+        "fares",
+        ["account_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"account_key": "gin_trgm_ops"},
+        postgresql_where=sa.text("account_key IS NOT NULL"),
+    )
+    op.create_index(
         "ix_fares_postpaid_driver",
         "fares",
         ["driver_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("account_key IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_fares_postpaid_vehicle",
+        "fares",
+        ["vehicle_id"],
         unique=False,
         postgresql_where=sa.text("account_key IS NOT NULL"),
     )
@@ -994,8 +1013,20 @@ def downgrade() -> None:
     op.drop_table("passenger_counts")
     op.drop_index(op.f("ix_fares_trip_id"), table_name="fares")
     op.drop_index(
+        "ix_fares_postpaid_vehicle",
+        table_name="fares",
+        postgresql_where=sa.text("account_key IS NOT NULL"),
+    )
+    op.drop_index(
         "ix_fares_postpaid_driver",
         table_name="fares",
+        postgresql_where=sa.text("account_key IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_fares_postpaid_account_trigrams",
+        table_name="fares",
+        postgresql_using="gin",
+        postgresql_ops={"account_key": "gin_trgm_ops"},
         postgresql_where=sa.text("account_key IS NOT NULL"),
     )
     op.drop_index(
@@ -1067,6 +1098,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shifts_driver_id_planned_start"), table_name="shifts")
     op.drop_table("shifts")
     op.drop_index(op.f("ix_settlements_settled_at_id"), table_name="settlements")
+    op.drop_index(op.f("ix_settlements_receipt_number"), table_name="settlements")
     op.drop_table("settlements")
     op.drop_index(
         "uq_route_versions_current",
