@@ -1,4 +1,6 @@
+import logins from '../../dev/logins.json';
 import { expect, test } from '../support/fixtures';
+import { pickFromSheet } from '../support/planner';
 import {
   DISPATCHER_STAFF_ID,
   DRIVER_STAFF_ID,
@@ -44,4 +46,35 @@ test('a bus over capacity needs attention and opens its trip', async ({
 
   await expect(phone.page.getByLabel('On board: 65/60')).toBeVisible();
   await expect(phone.getText('Market')).toBeVisible();
+});
+
+test('another driver covers the rest of a shift that dispatch ends', async ({
+  server,
+  dispatcherApi,
+  phone,
+}) => {
+  const { shift } = await startFirstTrip(server);
+  const coverDriver = await dispatcherApi.post('/drivers', {
+    body: { ...logins.secondDriver, password: logins.password },
+  });
+  await phone.signIn(DISPATCHER_STAFF_ID);
+  await phone.getButton(/Bus 2140 · Omar/).click();
+  await phone.getButton('End shift').click();
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'End shift' })
+    .click();
+
+  await phone.getButton('Plan cover for the rest').click();
+  await phone.getButton(/Choose a driver/).click();
+  await pickFromSheet(phone, coverDriver.name);
+  await phone.getButton('Assign shift').click();
+
+  await expect(phone.getText('Shift assigned')).toBeVisible();
+  const { items } = await dispatcherApi.get('/shifts', {
+    query: { status: 'assigned' },
+  });
+  expect(items).toMatchObject([
+    { driverId: coverDriver.id, vehicleId: shift.vehicleId },
+  ]);
 });

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
+import { pickFromSheet } from '../support/planner';
 import {
   DISPATCHER_STAFF_ID,
   DRIVER_STAFF_ID,
@@ -72,4 +73,34 @@ test('dispatch answers and resolves a report, and its driver sees both', async (
   await driverPhone.openTab('Messages');
   await driverPhone.getButton(new RegExp(reply)).click();
   await expect(driverPhone.getText('Resolved by Mariam Saeed')).toBeVisible();
+});
+
+test('dispatch changes the vehicle from a breakdown report', async ({
+  server,
+  dispatcherApi,
+  phone,
+}) => {
+  const { shift, trip, driverApi } = await startFirstTrip(server);
+  const spareVehicle = await dispatcherApi.post('/vehicles', {
+    body: { plate: 'K 3300', fleetNo: '3300', capacity: 60 },
+  });
+  await driverApi.post('/reports', {
+    body: { localId: 'report', category: 'breakdown', tripId: trip.id },
+  });
+  await phone.signIn(DISPATCHER_STAFF_ID);
+  await phone.getButton(/Open reports: 1/).click();
+  await phone.getButton(/Breakdown.*Urgent/).click();
+
+  await phone.getButton('Change vehicle').click();
+  await pickFromSheet(phone, 'Bus 3300');
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Change vehicle' })
+    .click();
+
+  await expect(phone.getText('Vehicle changed')).toBeVisible();
+  const { vehicleId } = await dispatcherApi.get('/shifts/{shift_id}', {
+    path: { shift_id: shift.id },
+  });
+  expect(vehicleId).toBe(spareVehicle.id);
 });

@@ -20,7 +20,9 @@ declare global {
       FlaggedShifts: undefined;
       PlannedShift: { shiftId: string };
       /** With parameters, a save opens the planned day. Without, it goes back. */
-      ShiftPlanner: { day?: Day; sourceShift?: ShiftHeader } | undefined;
+      ShiftPlanner:
+        | { day?: Day; sourceShift?: ShiftHeader; isCover?: boolean }
+        | undefined;
     }
     interface TabParams {
       Shifts: { day?: Day; status?: Schemas['ShiftStatus'] } | undefined;

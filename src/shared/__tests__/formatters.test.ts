@@ -13,6 +13,14 @@ it('formats dates in the agency time zone', async () => {
   expect(format.formatDate('2027-01-11T21:30:00Z')).toBe('Tuesday 12 January');
 });
 
+it('reads a bare date in the agency time zone', async () => {
+  const format = await launchFormatters();
+
+  expect(format.toAgencyTime('2027-01-12').toISOString()).toBe(
+    '2027-01-11T20:00:00.000Z',
+  );
+});
+
 it('uses Western digits in Arabic', async () => {
   const format = await launchFormatters('ar');
 

@@ -1,5 +1,6 @@
 import { Children, Fragment, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { LinearTransition } from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '../theme/theme';
 import { createStyles } from '../theme/theme.context';
@@ -27,6 +28,9 @@ export function ListGroup({ children, style }: ViewProps): ReactElement {
     </View>
   );
 }
+
+/** Moves a list's rows when one arrives or leaves. Reanimated skips it under reduced motion. */
+export const ROW_TRANSITION = LinearTransition.duration(180);
 
 interface GroupedRowProps extends ViewProps {
   isFirst: boolean;

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './icon.component';
 import { Row } from './stack.component';
 import { Touchable } from './touchable.component';
 
-export interface TileOption<Value> {
+interface TileOption<Value> {
   value: Value;
   label: string;
   icon?: IconName;

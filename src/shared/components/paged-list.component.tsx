@@ -4,12 +4,13 @@ import type {
 } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { SPACING } from '../theme/theme';
 import { useTheme } from '../theme/theme.context';
 import { Button } from './button.component';
-import { GroupedRow } from './card.component';
+import { GroupedRow, ROW_TRANSITION } from './card.component';
 import { useRefreshControl } from './screen.component';
 import { Skeleton } from './skeleton.component';
 import { Column } from './stack.component';
@@ -46,7 +47,8 @@ export function ItemList<Item>({
   onEndReached,
 }: ItemListProps<Item>): ReactElement {
   return (
-    <FlatList
+    <Animated.FlatList
+      itemLayoutAnimation={ROW_TRANSITION}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (

@@ -12,7 +12,7 @@ import { IconCircle } from './icon-circle.component';
 import type { IconName } from './icon.component';
 import { Column } from './stack.component';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;

@@ -24,7 +24,12 @@ export function StatusChip({
   return (
     <Row gap={SPACING.xs} style={[styles.chip, { backgroundColor }]}>
       {icon && <Icon name={icon} color={foreground} size={14} />}
-      <AppText variant="chip" color={foreground} numberOfLines={1}>
+      <AppText
+        variant="chip"
+        color={foreground}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Row>
@@ -33,4 +38,6 @@ export function StatusChip({
 
 const styles = StyleSheet.create({
   chip: { minHeight: 24, paddingHorizontal: 10, borderRadius: RADIUS.pill },
+  // A single line is clipped to its box, which the dots under Arabic letters exceed.
+  label: { paddingVertical: 2 },
 });

@@ -24,11 +24,16 @@ import { Icon, type IconName } from './icon.component';
 import { SheetContext } from './sheet.component';
 import { Column } from './stack.component';
 
+// Android reads `direction`, and iOS `writingDirection`.
+const LEFT_TO_RIGHT = { direction: 'ltr', writingDirection: 'ltr' } as const;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<ComponentRef<typeof TextInput>>;
   label: string;
   /** The label is read by screen readers only. */
   isLabelHidden?: boolean;
+  /** Keeps a value without letters, such as a pair of numbers, in its typed order in Arabic. */
+  isLeftToRight?: boolean;
   icon?: IconName;
   hint?: string;
   errorText?: string;
@@ -41,6 +46,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   isLabelHidden,
+  isLeftToRight,
   icon,
   hint,
   errorText,
@@ -92,6 +98,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            isLeftToRight && LEFT_TO_RIGHT,
             { minHeight },
           ]}
         />

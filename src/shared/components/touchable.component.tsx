@@ -7,8 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-export interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

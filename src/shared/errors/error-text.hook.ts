@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ApiError, useServices } from '../../core';
 import { showToast } from '../components/toast.component';
 
-export interface CodedError {
+interface CodedError {
   code: string;
   details?: Record<string, unknown>;
 }

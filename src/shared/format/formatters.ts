@@ -4,8 +4,8 @@ import moment from 'moment-timezone';
 
 import { isolateText, type AppServices } from '../../core';
 
-/** An ISO string or epoch milliseconds. */
-export type Instant = string | number;
+/** An ISO string or epoch milliseconds. A bare date is the start of that day in the agency's time zone. */
+type Instant = string | number;
 
 export interface Formatters {
   /** `instant` in the agency's time zone. Defaults to the server's current time. */
@@ -66,7 +66,8 @@ export function createFormatters({
   const format: Formatters = {
     formatNumber,
     toAgencyTime: (instant = clock.getNowMs()) =>
-      moment(instant).tz(
+      moment.tz(
+        instant,
         store.getState().session.serverConfig?.agencyTimeZone ?? 'UTC',
       ),
     formatTime: instant => format.toAgencyTime(instant).format('HH:mm'),

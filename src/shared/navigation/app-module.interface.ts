@@ -6,7 +6,7 @@ import type { NotificationData } from '../../platform';
 import type { IconName } from '../components/icon.component';
 import type { AppNavigation, ScreenName, TabName } from './navigation.hook';
 
-export interface ScreenDefinition {
+interface ScreenDefinition {
   name: ScreenName;
   /** Omit for a screen that both roles open. */
   role?: Role;

@@ -29,6 +29,8 @@ from wardiya.workflows.shift_planning import plan_shift
 # The simulator catches up with a shift younger than this. An older one is replaced.
 MAX_SHIFT_AGE = timedelta(minutes=45)
 SIGNAL_AGE = timedelta(minutes=6)
+# These have no shift, so that a broken-down bus can be replaced.
+SPARE_FLEET_NUMBERS = ("2405", "2406")
 
 
 async def _plan_bus_shift(
@@ -96,6 +98,8 @@ async def seed_fleet(context: AppContext, users: SeedUsers) -> None:
         for bus in ROSTER:
             if shift := await _plan_bus_shift(session, bus, versions):
                 new_shifts[bus] = await fetch_shift_detail(session, shift.id)
+        for fleet_no in SPARE_FLEET_NUMBERS:
+            await ensure_vehicle(session, fleet_no, f"L 5{fleet_no}")
         await _add_travel_history(session, list(new_shifts.values()))
     tracker = Tracker(context)
     for bus, shift_detail in new_shifts.items():

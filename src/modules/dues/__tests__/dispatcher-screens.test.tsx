@@ -1,9 +1,11 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import {
   buildDue,
@@ -16,6 +18,7 @@ import {
   throwTimeout,
   type StubHandler,
 } from '../../../../dev/testing/http-stub';
+import { pressButton } from '../../../../dev/testing/press-button';
 import { renderApp } from '../../../../dev/testing/render-app';
 import { openTab } from '../../../shared';
 
@@ -88,6 +91,17 @@ it('filters the accounts by a tapped bucket', async () => {
   expect(http.getRequests('GET /dues/accounts').at(-1)?.query).toMatchObject({
     bucket: 'days_1_to_3',
   });
+});
+
+it('closes the search on a hardware back press', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openDues();
+  await pressButton('Search');
+  const [, handleBackPress] = addListener.mock.lastCall ?? [];
+
+  await act(async () => handleBackPress?.({} as never));
+
+  expect(screen.queryByPlaceholderText('Account, bus or route')).toBeNull();
 });
 
 it('warns when the reminder job is stale', async () => {

@@ -5,15 +5,6 @@ import type { AccountEvent } from '../dues.interface';
 
 const DAY_MS = 24 * 60 * 60_000;
 
-/** Noon in the agency's time zone on `date`, which is YYYY-MM-DD. */
-export function toAgencyNoonMs(format: Formatters, date: string): number {
-  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
-  return format
-    .toAgencyTime()
-    .set({ year, month: month - 1, date: day, hour: 12 })
-    .valueOf();
-}
-
 export function buildEventTitle(
   t: TFunction<'dues'>,
   format: Formatters,
@@ -36,9 +27,7 @@ export function buildEventTitle(
       return t(event.userName ? 'history.emailed' : 'history.emailedDaily');
     case 'paused':
       return t('account.pausedUntil', {
-        date: format.formatShortDate(
-          toAgencyNoonMs(format, event.pausedUntil ?? ''),
-        ),
+        date: format.formatShortDate(event.pausedUntil ?? ''),
       });
     default:
       return t(`history.${event.kind}`, {

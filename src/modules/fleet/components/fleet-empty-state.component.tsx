@@ -26,6 +26,11 @@ export function FleetEmptyState({
     navigation.navigate(kind === 'driver' ? 'DriverEditor' : 'VehicleEditor');
   }
 
+  const addAction = {
+    label: t(`${kind}.add`),
+    icon: 'add',
+    onPress: openEditor,
+  } as const;
   if (filter.search) {
     return <NoResults />;
   }
@@ -37,6 +42,7 @@ export function FleetEmptyState({
         tone="neutral"
         title={t(`${kind}.${reason}.title`)}
         message={t(`${kind}.${reason}.message`)}
+        action={filter.active ? addAction : undefined}
       />
     );
   }
@@ -45,7 +51,7 @@ export function FleetEmptyState({
       icon={ICONS[kind]}
       title={t(`${kind}.none.title`)}
       message={t(`${kind}.none.message`)}
-      action={{ label: t(`${kind}.add`), icon: 'add', onPress: openEditor }}
+      action={addAction}
     />
   );
 }

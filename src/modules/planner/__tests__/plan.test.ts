@@ -5,7 +5,9 @@ import { listAlignedWeekDays } from '../utils/day.util';
 import {
   buildPeriods,
   copyPlan,
+  createCoverPlan,
   createPlan,
+  hasUncoveredTime,
   listPlanDays,
   type Plan,
 } from '../utils/plan.util';
@@ -90,6 +92,39 @@ it.each([
   const plan = copyPlan(shift, parseAgencyTime(`${THURSDAY}T09:41`), TIME_ZONE);
 
   expect(plan.day).toBe(expectedDay);
+});
+
+describe('cover for a shift', () => {
+  const plannedEnd = parseAgencyTime(`${THURSDAY}T14:00`).toISOString();
+
+  it('runs from the next quarter hour to the planned end, without a driver', () => {
+    const plan = createCoverPlan(
+      buildShift({ plannedEnd }),
+      parseAgencyTime(`${THURSDAY}T09:41`),
+      TIME_ZONE,
+    );
+
+    expect(plan).toMatchObject({
+      driver: undefined,
+      day: THURSDAY,
+      startMinute: 9 * 60 + 45,
+      endMinute: 14 * 60,
+    });
+  });
+
+  it.each([
+    ['completed', '13:30', true],
+    ['completed', '13:31', false],
+    ['missed', '09:41', true],
+    ['active', '09:41', false],
+    ['cancelled', '09:41', false],
+  ] as const)('when %s, is needed at %s: %s', (status, time, expected) => {
+    const nowMs = parseAgencyTime(`${THURSDAY}T${time}`).valueOf();
+
+    expect(hasUncoveredTime(buildShift({ status, plannedEnd }), nowMs)).toBe(
+      expected,
+    );
+  });
 });
 
 it.each([

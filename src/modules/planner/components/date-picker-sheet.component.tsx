@@ -14,7 +14,7 @@ import {
   useFormatters,
   useTheme,
 } from '../../../shared';
-import { useAgencyCalendar } from '../hooks/agency-calendar.hook';
+import { useCurrentDay } from '../hooks/current-day.hook';
 import type { Day } from '../utils/day.util';
 import { PickerCell } from './picker-cell.component';
 
@@ -77,12 +77,12 @@ function CalendarDay({
   onPress,
 }: CalendarDayProps): ReactElement | undefined {
   const format = useFormatters();
-  const { today, getNoon } = useAgencyCalendar();
+  const today = useCurrentDay();
   return (
     date && (
       <PickerCell
         text={String(date.day)}
-        label={format.formatDate(getNoon(date.dateString))}
+        label={format.formatDate(date.dateString)}
         isSelected={marking?.selected ?? false}
         isHighlighted={date.dateString === today}
         isDisabled={state === 'disabled'}
@@ -109,7 +109,7 @@ export function DatePickerSheet({
 }: DatePickerSheetProps): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
   const { colors } = useTheme();
-  const { today } = useAgencyCalendar();
+  const today = useCurrentDay();
 
   function selectDay(day: Day): void {
     onChange(day);

@@ -10,7 +10,7 @@ import {
   Touchable,
   useFormatters,
 } from '../../../shared';
-import { useAgencyCalendar } from '../hooks/agency-calendar.hook';
+import { useCurrentDay } from '../hooks/current-day.hook';
 import type { Day } from '../utils/day.util';
 
 const TILE_INSET = 2.5;
@@ -34,11 +34,10 @@ export function DayTiles({
 }: DayTilesProps): ReactElement {
   const styles = useStyles();
   const format = useFormatters();
-  const { today, getNoon } = useAgencyCalendar();
+  const today = useCurrentDay();
   return (
     <Row gap={0} align="stretch" style={styles.row}>
       {days.map(day => {
-        const noon = getNoon(day);
         const isSelected = selectedDays.includes(day);
         const isAccented = isSelected || day === today;
         return (
@@ -46,7 +45,7 @@ export function DayTiles({
             key={day}
             role={role}
             aria-checked={isSelected}
-            aria-label={format.formatDate(noon)}
+            aria-label={format.formatDate(day)}
             disabled={day === fixedDay}
             onPress={() => onPress(day)}
             style={styles.target}
@@ -58,13 +57,13 @@ export function DayTiles({
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.15}
               >
-                {format.formatWeekday(noon, 'short')}
+                {format.formatWeekday(day, 'short')}
               </AppText>
               <AppText
                 variant="title"
                 color={isAccented ? 'primaryText' : 'text'}
               >
-                {format.toAgencyTime(noon).date()}
+                {format.toAgencyTime(day).date()}
               </AppText>
             </View>
           </Touchable>

@@ -10,7 +10,7 @@ import {
   SPACING,
   useFormatters,
 } from '../../../shared';
-import { useAgencyCalendar } from '../hooks/agency-calendar.hook';
+import { useCurrentDay } from '../hooks/current-day.hook';
 import {
   addDays,
   formatMinuteOfDay,
@@ -38,7 +38,7 @@ export function ScheduleFields({
 }: ScheduleFieldsProps): ReactElement {
   const { t } = useTranslation('planner');
   const format = useFormatters();
-  const { today, getNoon } = useAgencyCalendar();
+  const today = useCurrentDay();
   const [openPicker, setOpenPicker] = useState<'date' | 'start' | 'end'>();
   const closePicker = (): void => setOpenPicker(undefined);
 
@@ -60,7 +60,7 @@ export function ScheduleFields({
             flex={3}
             icon="calendar-outline"
             label={t('form.date')}
-            value={format.formatShortDate(getNoon(plan.day))}
+            value={format.formatShortDate(plan.day)}
             onPress={() => setOpenPicker('date')}
           />
           <PickerField
@@ -82,7 +82,7 @@ export function ScheduleFields({
             <Icon name="moon-outline" color="secondary" size={14} />
             <AppText variant="metadata" color="secondary">
               {t('form.endsNextDay', {
-                day: format.formatDate(getNoon(addDays(plan.day, 1))),
+                day: format.formatDate(addDays(plan.day, 1)),
               })}
             </AppText>
           </Row>

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useShift } from '../../shift';
 import { ActiveShiftActions } from './active-shift-actions.component';
 import { AssignedShiftActions } from './assigned-shift-actions.component';
+import { CoverShiftButton } from './cover-shift-button.component';
 
-/** What a dispatcher can do to the shift in its current status. Renders nothing for a closed shift. */
+/** What a dispatcher can do to the shift in its current status. */
 export function ShiftActions({
   shiftId,
 }: {
@@ -17,6 +18,6 @@ export function ShiftActions({
     case 'active':
       return <ActiveShiftActions shift={shift} />;
     default:
-      return null;
+      return shift ? <CoverShiftButton shift={shift} /> : null;
   }
 }

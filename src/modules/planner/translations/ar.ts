@@ -42,6 +42,7 @@ export const ar: ArabicTranslations<typeof en> = {
     },
     messageDriver: 'مراسلة السائق',
     summary: 'الملخص',
+    cover: 'إسناد بقية الوردية لسائق آخر',
     copy: 'تخطيط وردية مماثلة',
   },
   reassign: {

@@ -35,6 +35,7 @@ export const en = {
     },
     messageDriver: 'Message the driver',
     summary: 'Summary',
+    cover: 'Plan cover for the rest',
     copy: 'Plan a similar shift',
   },
   reassign: {

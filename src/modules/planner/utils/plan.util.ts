@@ -17,6 +17,7 @@ import {
 const DEFAULT_START_MINUTE = 6 * 60;
 const DEFAULT_SHIFT_MINUTES = 8 * 60;
 const START_STEP_MINUTES = 15;
+const MIN_COVER_MS = 30 * 60_000;
 
 /** What the dispatcher has entered in the planner. */
 export interface Plan {
@@ -71,6 +72,31 @@ export function copyPlan(
     endMinute: getMinuteOfDay(moment.tz(shift.plannedEnd, timeZone)),
     repeatWeekdays: [],
     headwayText: String(shift.headwayMinutes),
+  };
+}
+
+export function hasUncoveredTime(
+  { status, plannedEnd }: ShiftHeader,
+  nowMs: number,
+): boolean {
+  return (
+    (status === 'missed' || status === 'completed') &&
+    Date.parse(plannedEnd) - nowMs >= MIN_COVER_MS
+  );
+}
+
+/** The rest of `shift` from the next quarter hour, with the driver left to choose. */
+export function createCoverPlan(
+  shift: ShiftHeader,
+  now: Moment,
+  timeZone: string,
+): Plan {
+  const { day, startMinute } = createPlan(now);
+  return {
+    ...copyPlan(shift, now, timeZone),
+    driver: undefined,
+    day,
+    startMinute,
   };
 }
 

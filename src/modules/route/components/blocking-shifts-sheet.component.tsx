@@ -7,6 +7,7 @@ import {
   ListGroup,
   ListRow,
   Sheet,
+  useAppNavigation,
   useFormatters,
 } from '../../../shared';
 import type { BlockingShifts } from '../hooks/route-deletion.hook';
@@ -23,6 +24,13 @@ export function BlockingShiftsSheet({
 }: BlockingShiftsSheetProps): ReactElement {
   const { t } = useTranslation('route');
   const format = useFormatters();
+  const navigation = useAppNavigation();
+
+  function openShift(shiftId: string): void {
+    sheetProps.onClose();
+    navigation.navigate('PlannedShift', { shiftId });
+  }
+
   return (
     <Sheet title={t('deletion.refusedTitle')} {...sheetProps}>
       <AppText color="secondary">{t('deletion.refusedMessage')}</AppText>
@@ -33,6 +41,7 @@ export function BlockingShiftsSheet({
             title={shift.driverName}
             subtitle={format.formatDayTime(shift.plannedStart)}
             leading={<IconCircle icon="calendar-outline" />}
+            onPress={() => openShift(shift.id)}
           />
         ))}
       </ListGroup>

@@ -44,6 +44,7 @@ export function StopSheet({ editor }: { editor: StopEditor }): ReactElement {
       <FormField
         control={control}
         name="coordinates"
+        isLeftToRight
         label={t('stop.coordinates')}
         hint={t('stop.coordinatesHint')}
         icon="location-outline"

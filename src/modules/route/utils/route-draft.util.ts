@@ -23,7 +23,7 @@ export function buildRouteSchema(t: TFunction<'route'>) {
   });
 }
 
-export type RouteDraft = z.infer<ReturnType<typeof buildRouteSchema>>;
+type RouteDraft = z.infer<ReturnType<typeof buildRouteSchema>>;
 
 export function buildDraft(route: Route | undefined): RouteDraft {
   return {

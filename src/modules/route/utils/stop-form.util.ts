@@ -54,7 +54,7 @@ export function buildStopSchema(t: TFunction<'route'>, stopCount: number) {
 }
 
 type StopSchema = ReturnType<typeof buildStopSchema>;
-export type StopFormOutput = z.output<StopSchema>;
+type StopFormOutput = z.output<StopSchema>;
 
 export function buildStopFormValues(
   stop: DraftStop | undefined,

@@ -10,7 +10,7 @@ export interface DraftStop extends Required<Schemas['StopCreate']> {
   key: string;
 }
 
-export interface WaypointRef {
+interface WaypointRef {
   stopIndex: number;
   waypointIndex: number;
 }

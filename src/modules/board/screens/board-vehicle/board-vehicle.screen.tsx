@@ -17,7 +17,7 @@ import {
   Statistic,
   useFormatters,
 } from '../../../../shared';
-import { ShiftActions } from '../../../planner';
+import { CoverShiftButton, ShiftActions } from '../../../planner';
 import { isShiftOpen, ShiftStatusChip } from '../../../shift';
 import type { BoardEntry } from '../../board.interface';
 import { FleetMap } from '../../components/map/fleet-map.component';
@@ -109,6 +109,7 @@ export function BoardVehicleScreen(): ReactElement {
             {entry && (
               <Situation entry={entry} onReportPress={model.openReport} />
             )}
+            {shift && <CoverShiftButton shift={shift} />}
             <FleetMap entries={model.mapEntries} onExpand={model.openMap} />
             <ListGroup>
               <ListRow

@@ -1,7 +1,13 @@
 import { useCallback, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { StyleSheet, type ListRenderItem } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-import { GroupedRow, SPACING, useRefreshControl } from '../../../../shared';
+import {
+  GroupedRow,
+  ROW_TRANSITION,
+  SPACING,
+  useRefreshControl,
+} from '../../../../shared';
 import { RouteRow } from '../../components/route-row.component';
 import { VehicleRow } from '../../components/vehicle-row.component';
 import type { BoardItem } from './board.view-model';
@@ -38,7 +44,8 @@ export function BoardList({
     [lastIndex],
   );
   return (
-    <FlatList
+    <Animated.FlatList
+      itemLayoutAnimation={ROW_TRANSITION}
       strictMode
       data={items}
       keyExtractor={getItemKey}

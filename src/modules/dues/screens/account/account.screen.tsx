@@ -22,7 +22,6 @@ import { PendingFares } from '../../components/pending-fares.component';
 import type { Due } from '../../dues.interface';
 import { getAgeTone } from '../../utils/age.util';
 import { sumDues } from '../../utils/due-total.util';
-import { toAgencyNoonMs } from '../../utils/history-text.util';
 import { AccountSheet } from './account-sheet.component';
 import { useAccountViewModel } from './account.view-model';
 
@@ -72,13 +71,14 @@ export function AccountScreen(): ReactElement {
   ];
 
   function renderPause(pause: Schemas['PauseResponse']): ReactElement {
-    const lastDayMs = toAgencyNoonMs(format, pause.pausedUntil);
     return (
       <Banner
         tone="neutral"
         icon="pause-circle"
         text={format.joinParts(
-          t('account.pausedUntil', { date: format.formatShortDate(lastDayMs) }),
+          t('account.pausedUntil', {
+            date: format.formatShortDate(pause.pausedUntil),
+          }),
           pause.note,
         )}
         actionLabel={t('account.resume')}

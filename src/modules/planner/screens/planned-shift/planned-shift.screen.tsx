@@ -13,6 +13,7 @@ import {
 } from '../../../../shared';
 import { isShiftOpen, ShiftStatusChip, type Shift } from '../../../shift';
 import { TripTimelineItem } from '../../../trip';
+import { CoverShiftButton } from '../../components/cover-shift-button.component';
 import { ShiftActions } from '../../components/shift-actions.component';
 import { ShiftFacts } from '../../components/shift-facts.component';
 import { usePlannedShiftViewModel } from './planned-shift.view-model';
@@ -52,6 +53,7 @@ export function PlannedShiftScreen(): ReactElement {
               <Banner icon="flag" text={t('flagged.explanation')} />
             )}
             <ShiftFacts shift={shift} />
+            <CoverShiftButton shift={shift} />
             <Button
               variant="outline"
               icon="copy-outline"

@@ -23,6 +23,7 @@ import { DAY_MINUTES } from '../../utils/day.util';
 import {
   buildPeriods,
   copyPlan,
+  createCoverPlan,
   createPlan,
   type Plan,
 } from '../../utils/plan.util';
@@ -46,9 +47,10 @@ export function useShiftPlannerViewModel() {
   const getErrorText = useErrorText();
   const params = useScreenParams<'ShiftPlanner'>();
   const { agencyTimeZone } = useServerConfig();
+  const derivePlan = params?.isCover ? createCoverPlan : copyPlan;
   const [initialPlan] = useState(() =>
     params?.sourceShift
-      ? copyPlan(params.sourceShift, format.toAgencyTime(), agencyTimeZone)
+      ? derivePlan(params.sourceShift, format.toAgencyTime(), agencyTimeZone)
       : createPlan(format.toAgencyTime(), params?.day),
   );
   const [plan, setPlan] = useState(initialPlan);

@@ -46,7 +46,7 @@ export function ShiftsScreen(): ReactElement {
   return (
     <Screen
       title={t('tab')}
-      subtitle={format.formatDate(viewModel.dayNoon)}
+      subtitle={format.formatDate(day)}
       search={search}
       searchPlaceholder={t('list.search')}
       actions={

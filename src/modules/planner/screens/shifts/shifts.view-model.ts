@@ -11,7 +11,7 @@ import {
   useScreenParams,
   useSearch,
 } from '../../../../shared';
-import { useAgencyCalendar } from '../../hooks/agency-calendar.hook';
+import { useCurrentDay } from '../../hooks/current-day.hook';
 import {
   buildDayShiftsQuery,
   buildShiftCountsQuery,
@@ -31,7 +31,7 @@ const STATUSES: Status[] = [
 export function useShiftsViewModel() {
   const services = useServices();
   const navigation = useAppNavigation();
-  const { today, getNoon } = useAgencyCalendar();
+  const today = useCurrentDay();
   // The day and status are route parameters so that the planner can show what it has saved.
   const params = useScreenParams<'Shifts'>();
   const { day = today, status } = params ?? {};
@@ -48,7 +48,6 @@ export function useShiftsViewModel() {
   return {
     query,
     day,
-    dayNoon: getNoon(day),
     weekDays: listAlignedWeekDays(day, addDays(today, -1)),
     status,
     statusCounts: STATUSES.map(value => ({ value, count: counts?.[value] })),
