@@ -13,6 +13,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
+// The test renderer has no native views, and a sheet warns when its scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 
 // The bottom sheet passes dependency arrays for the browser, and Reanimated warns about each one.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

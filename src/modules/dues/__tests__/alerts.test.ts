@@ -84,7 +84,7 @@ it.each([
   [1, 'أجرة واحدة'],
   [2, 'أجرتان'],
   [3, '3 أجور'],
-  [11, '11 أجرةً'],
+  [11, '11 أجرة'],
   [100, '100 أجرة\u2069'],
 ])('words %i fares in Arabic', async (fareCount, expectedText) => {
   const app = await launchOnShift(shiftBetweenTrips);

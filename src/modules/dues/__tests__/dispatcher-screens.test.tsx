@@ -70,6 +70,7 @@ async function openAccount(handlers: Record<string, StubHandler> = {}) {
 
 async function pressText(text: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByText(text));
+  await act(async () => {});
 }
 
 async function submitSheet(
