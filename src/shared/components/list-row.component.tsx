@@ -39,7 +39,7 @@ export function ListRow({
     <>
       {leading}
       <Column flex={1} gap={1}>
-        <AppText variant="title" color={titleColor} numberOfLines={2}>
+        <AppText variant="title" color={titleColor} numberOfLines={3}>
           {title}
         </AppText>
         {subtitle ? (
