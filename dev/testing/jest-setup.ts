@@ -12,6 +12,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// The test renderer has no native tags, and the bottom sheet warns about a scroll view without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
 jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
 // The test renderer has no native views, and a sheet warns when its scroll view has no handle.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({

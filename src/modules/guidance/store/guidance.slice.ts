@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocationFix } from '../../../platform';
 import type { RouteProgress } from '../progress.interface';
 
-export interface TrackedTrip {
+interface TrackedTrip {
   tripId: string;
   progress: RouteProgress;
 }

@@ -6,7 +6,7 @@ import { guidanceActions } from './guidance.slice';
 const DISTANCE_STEP_M = 50;
 
 /** What a restarted app needs to continue a trip. It holds no coordinates. */
-export interface TripProgressState {
+interface TripProgressState {
   tripId: string | null;
   distanceM: number;
   /** The furthest stop at which the driver has finished counting, or -1. */

@@ -16,7 +16,7 @@ export interface StopEstimate {
   delaySec: number;
 }
 
-export interface TripPosition {
+interface TripPosition {
   nextStopIndex: number;
   /** Null when GPS does not know the position. */
   distanceM: number | null;

@@ -24,7 +24,7 @@ export const INITIAL_PROGRESS: RouteProgress = {
   rejoinFix: null,
 };
 
-export interface ProgressUpdate {
+interface ProgressUpdate {
   progress: RouteProgress;
   arrivals: DetectedArrival[];
 }

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const ar: ArabicTranslations<typeof en> = {
   tab: 'الرسائل',
   dispatch: 'مركز التحكم',
-  controlCenter: 'رسائل وتوجيهات',
+  subtitle: 'رسائل وتوجيهات',
   myReports: 'بلاغاتي',
   erased: 'تم مسح هذا النص.',
   reportReply: 'بخصوص البلاغ',

@@ -1,7 +1,7 @@
 export const en = {
   tab: 'Messages',
   dispatch: 'Dispatch',
-  controlCenter: 'Control center',
+  subtitle: 'Control center',
   myReports: 'My reports',
   erased: 'This text was erased.',
   reportReply: 'About the report',

@@ -16,7 +16,7 @@ export function MessagesScreen(): ReactElement {
   return (
     <Screen
       title={t('dispatch')}
-      subtitle={t('controlCenter')}
+      subtitle={t('subtitle')}
       actions={
         <Button
           variant="link"
