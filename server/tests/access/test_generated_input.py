@@ -10,11 +10,16 @@ from hypothesis import strategies
 
 from tests.access import rules
 from tests.access.records import OPENAPI_DOCUMENT, OPERATIONS
+from tests.support.factories import PASSWORD
+from tests.support.routes import build_route_payload
+from tests.support.shifts import get_time
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "5"))
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
 
 SCHEMA = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
+# A generated Authorization header would end the request at a 401.
+SCHEMA.config.generation.update(with_security_parameters=False)
 FUZZED_CALLERS = (rules.OWNER, rules.DISPATCHER, rules.API_KEY)
 WRITE_CALLS = [
     (operation_id, caller)
@@ -33,6 +38,18 @@ def substitute_ids(value, ids):
     return {
         key: ids[key] if key in ids else substitute_ids(item, ids) for key, item in value.items()
     }
+
+
+def build_valid_fields():
+    """Fields that must agree with each other, which generated ones almost never do."""
+    period = {"plannedStart": get_time(600).isoformat(), "plannedEnd": get_time(720).isoformat()}
+    return build_route_payload(
+        **period,
+        periods=[period],
+        headwayMinutes=30,
+        pausedUntil=get_time(3000).date().isoformat(),
+        currentPassword=PASSWORD,
+    )
 
 
 def send_generated_requests(operation, client, ids):
@@ -55,12 +72,19 @@ def send_generated_requests(operation, client, ids):
         deadline=None,
         suppress_health_check=list(hypothesis.HealthCheck),
     )
-    @hypothesis.given(cases, strategies.sampled_from([True, True, True, False]))
-    def send_request(case, has_real_ids):
+    @hypothesis.given(cases, strategies.sampled_from([True, True, True, False]), strategies.data())
+    def send_request(case, has_real_ids, data):
         if has_real_ids:
             case.path_parameters = substitute_ids(case.path_parameters, ids)
             case.query = substitute_ids(case.query, ids)
             case.body = substitute_ids(case.body, ids)
+            if isinstance(case.body, dict) and case.body:
+                generated_name = data.draw(strategies.sampled_from(list(case.body)))
+                case.body |= {
+                    name: value
+                    for name, value in build_valid_fields().items()
+                    if name in case.body and name != generated_name
+                }
         response = case.call(base_url=str(client.base_url), headers=credentials)
         assert response.status_code < 500, case.as_curl_command()
 

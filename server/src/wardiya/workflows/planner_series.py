@@ -78,6 +78,7 @@ async def build_shift_preview(
     route_cycle = await load_route_cycle(session, body.route_id)
     min_headway_minutes = calculate_min_headway_minutes(route_cycle)
     headway_minutes = body.headway_minutes or _suggest_headway_minutes(min_headway_minutes)
+    refusal = None
     try:
         trips_by_period = [
             _generate_period_trips(route_cycle, period, headway_minutes) for period in body.periods
@@ -85,7 +86,7 @@ async def build_shift_preview(
     except InvalidFieldError as error:
         trips, conflicts, refusal = [], [], error.response
     else:
-        trips, conflicts, refusal = trips_by_period[0], await _find_conflicts(session, body), None
+        trips, conflicts = trips_by_period[0], await _find_conflicts(session, body)
     earliest_start = min(period.planned_start for period in body.periods)
     return ShiftPreviewResponse(
         headway_minutes=headway_minutes,
