@@ -47,8 +47,8 @@ async def test_operations_deny_every_caller_outside_their_rule(caller_clients, r
 @pytest.mark.parametrize("caller", rules.CALLERS)
 async def test_operations_allow_every_caller_in_their_rule(caller_clients, record_ids, caller):
     operation_ids = [key for key, callers in rules.OPERATION_RULES.items() if caller in callers]
-    # Signing out revokes the token that the other calls need.
-    operation_ids.sort(key=lambda operation_id: operation_id == "sign_out")
+    # Ending the shift closes the driver's list of dues, and signing out revokes the token.
+    operation_ids.sort(key=lambda key: (key == "sign_out", OPERATIONS[key].method != "GET"))
 
     outcomes = {
         operation_id: classify_response(
@@ -81,8 +81,9 @@ async def test_no_read_shows_private_text_to_another_driver(other_driver_client,
 
 
 async def test_sync_denies_every_write_on_another_drivers_records(other_driver_client, record_ids):
-    # A driver's message always goes to dispatch, so it addresses no record.
-    writes = {kind: write for kind, write in QUEUED_WRITES.items() if kind != "message.send"}
+    # These address the caller's own thread and notifications, whatever ids they carry.
+    own_kinds = ("message.send", "notification.read")
+    writes = {kind: write for kind, write in QUEUED_WRITES.items() if kind not in own_kinds}
     items = [
         {
             "kind": kind,
