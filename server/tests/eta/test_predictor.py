@@ -10,35 +10,35 @@ PLANNED_TIMES = [0, 100, 200]
 CLEAR_SEGMENT = SegmentEstimate(usual_sec=100, traffic_sec=None, hold_share=0)
 
 
-def predict(distance_m, time, second_segment=CLEAR_SEGMENT):
+def predict_times(distance_m, time, second_segment=CLEAR_SEGMENT):
     segments = [CLEAR_SEGMENT, second_segment]
     return predict_arrivals(DISTANCES_M, PLANNED_TIMES, segments, distance_m, time)
 
 
 def test_bus_that_has_just_reached_a_stop_needs_the_whole_segment():
-    assert predict(960, 130) == [230]
+    assert predict_times(960, 130) == [230]
 
 
 def test_bus_at_the_first_stop_leaves_no_earlier_than_planned():
-    assert predict(0, -600) == predict(0, 0)
+    assert predict_times(0, -600) == predict_times(0, 0)
 
 
 def test_bus_that_has_left_the_first_stop_early_arrives_early():
-    assert predict(500, -600)[0] < -500
+    assert predict_times(500, -600)[0] < -500
 
 
 def test_traffic_delays_the_stop_after_its_segment():
-    first_time, second_time = predict(500, 50, SegmentEstimate(100, 60, 0))
+    first_time, second_time = predict_times(500, 50, SegmentEstimate(100, 60, 0))
 
     assert second_time - first_time == pytest.approx(160)
 
 
 def test_early_bus_waits_at_a_timing_stop():
-    assert predict(900, 10, SegmentEstimate(100, None, 1))[1] == pytest.approx(200)
+    assert predict_times(900, 10, SegmentEstimate(100, None, 1))[1] == pytest.approx(200)
 
 
 def test_bus_at_the_last_stop_has_no_arrivals():
-    assert predict(1980, 200) == []
+    assert predict_times(1980, 200) == []
 
 
 @given(
