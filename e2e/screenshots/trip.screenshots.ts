@@ -39,6 +39,7 @@ function deliverTraffic(phone: Phone, trip: Schemas['TripResponse']): Promise<vo
 
 test('trip', async ({ phone, server, dispatcherApi }) => {
   await server.postControl('seed');
+  await server.postControl('jobs/learn-travel-times');
   const { shift } = await (await server.createClient(DRIVER_STAFF_ID)).get('/shifts/today');
   const version = shift!.routeVersions.find(({ id }) => id === shift!.trips[0]!.routeVersionId)!;
   const driveTo = createBus(phone, version);

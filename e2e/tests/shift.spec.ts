@@ -92,7 +92,7 @@ test('a whole shift driven offline, through a restart, reaches the server once, 
   await pressButtons(phone, 'One more alighting', 'Done', 'Arrived at stop');
   await pressButtons(phone, 'End trip', 'Start trip');
   await pressButtons(phone, 'Back', 'End shift', 'End shift now');
-  await expect(phone.getText('Not everything is sent yet')).toBeVisible();
+  await expect(phone.getText('Some records are not sent yet')).toBeVisible();
   const offlineUntilMs = Date.now();
   await phone.setAirplaneMode(false);
   await expect(phone.getText('Everything is sent')).toBeVisible();

@@ -104,7 +104,7 @@ it('shows the cash to hand in and the unsent items of a shift ended offline', as
   expect(
     await screen.findByLabelText('Cash to hand in: AED 7.50'),
   ).toBeVisible();
-  expect(screen.getByText('Not everything is sent yet')).toBeVisible();
+  expect(screen.getByText('Some records are not sent yet')).toBeVisible();
 });
 
 it('explains a shift that dispatch has cancelled', async () => {

@@ -64,7 +64,7 @@ export const ar: ArabicTranslations<typeof en> = {
     reportHint: 'عطل، حادث، تأخير',
   },
   empty: {
-    titleAfterShift: 'لا وردية أخرى مسندة',
+    titleAfterShift: 'لا وردية أخرى اليوم',
     title: 'لا وردية مسندة اليوم',
     message: 'عندما يسند إليك مركز التحكم وردية، تظهر هنا فورًا.',
     action: 'مراسلة مركز التحكم',

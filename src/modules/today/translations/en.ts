@@ -53,7 +53,7 @@ export const en = {
     reportHint: 'Breakdown, accident, delay',
   },
   empty: {
-    titleAfterShift: 'No further shift assigned',
+    titleAfterShift: 'No more shifts today',
     title: 'No shift assigned today',
     message:
       'When dispatch assigns you a shift, it appears here straight away.',
@@ -83,8 +83,8 @@ export const en = {
     fares: 'Fares',
     fareCount_one: '{{count}} fare',
     fareCount_other: '{{count}} fares',
-    unsent: 'Not everything is sent yet',
-    unsentHint: 'It is saved on this phone. Stay signed in until it is sent.',
+    unsent: 'Some records are not sent yet',
+    unsentHint: 'Saved on this phone. Stay signed in until they are sent.',
     allSent: 'Everything is sent',
     allSentHint: 'Dispatch has all records of this shift',
     viewTrips: 'View trips',
