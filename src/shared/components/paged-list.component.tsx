@@ -63,7 +63,6 @@ export function ItemList<Item>({
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl(onRefresh)}
       onEndReached={onEndReached}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

@@ -55,7 +55,6 @@ export function BoardList({
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}
       refreshControl={useRefreshControl(onRefresh)}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
