@@ -52,6 +52,25 @@ class _TextPacket(socketio.packet.Packet):  # type: ignore[misc]
 
 
 class _LocalManager(socketio.AsyncManager):  # type: ignore[misc]
+    def __init__(self) -> None:
+        super().__init__()
+        self._rooms_by_socket_id: dict[str, set[str | None]] = {}
+
+    def basic_enter_room(
+        self, sid: str, namespace: str, room: str | None, eio_sid: str | None = None
+    ) -> None:
+        super().basic_enter_room(sid, namespace, room, eio_sid)
+        self._rooms_by_socket_id.setdefault(sid, set()).add(room)
+
+    def basic_disconnect(self, sid: str, namespace: str, **_: object) -> None:
+        """The base method searches every room, which makes a fleet's disconnect quadratic."""
+        for room in self._rooms_by_socket_id.pop(sid, ()):
+            self.basic_leave_room(sid, namespace, room)
+        self.callbacks.pop(sid, None)
+        for pending_ids in (self.pending_connect, self.pending_disconnect):
+            if sid in pending_ids.get(namespace, ()):
+                pending_ids[namespace].remove(sid)
+
     async def close_room(self, room: str | None, namespace: str) -> None:
         """Disconnect the room's sockets. The Redis manager calls this on every worker."""
         for socket_id, _ in list(self.get_participants(namespace, room)):
