@@ -3,6 +3,7 @@
 import asyncio
 import logging
 from collections.abc import AsyncIterator, Sequence
+from functools import cached_property
 from typing import ClassVar
 from uuid import UUID
 
@@ -52,9 +53,9 @@ class _TextPacket(socketio.packet.Packet):  # type: ignore[misc]
 
 
 class _LocalManager(socketio.AsyncManager):  # type: ignore[misc]
-    def __init__(self) -> None:
-        super().__init__()
-        self._rooms_by_socket_id: dict[str, set[str | None]] = {}
+    @cached_property
+    def _rooms_by_socket_id(self) -> dict[str, set[str | None]]:
+        return {}
 
     def basic_enter_room(
         self, sid: str, namespace: str, room: str | None, eio_sid: str | None = None
