@@ -8,11 +8,14 @@ import { SPACING } from '../theme/theme';
 import { createStyles } from '../theme/theme.context';
 import { AppText } from './app-text.component';
 import { IconButton } from './icon-button.component';
+import { Icon } from './icon.component';
 import { Column, Row } from './stack.component';
 
 export interface AppBarProps {
   title: string;
   subtitle?: string;
+  /** Puts a green dot before the subtitle. */
+  isLive?: boolean;
   /** Buttons, a chip or a badge at the end of the bar. */
   actions?: ReactNode;
   /** A larger title directly on the background. */
@@ -23,6 +26,7 @@ export interface AppBarProps {
 export function AppBar({
   title,
   subtitle,
+  isLive,
   actions,
   isLarge,
 }: AppBarProps): ReactElement {
@@ -60,9 +64,17 @@ export function AppBar({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="metadata" color="secondary" numberOfLines={2}>
-            {subtitle}
-          </AppText>
+          <Row gap={SPACING.xs}>
+            {isLive && <Icon name="ellipse" color="success" size={8} />}
+            <AppText
+              variant="metadata"
+              color="secondary"
+              numberOfLines={2}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
+          </Row>
         ) : null}
       </Column>
       <Row gap={0}>{actions}</Row>
@@ -77,5 +89,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  subtitle: { flexShrink: 1 },
   back: { marginStart: -SPACING.gap, marginEnd: -SPACING.sm },
 }));

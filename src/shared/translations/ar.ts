@@ -68,6 +68,8 @@ export const ar: ArabicTranslations<typeof en> = {
     access_denied: 'حسابك غير مخوّل بهذا الإجراء.',
     not_found: 'لم يعد هذا موجودًا.',
     database_unavailable: 'الخادم مشغول. حاول بعد قليل.',
+    internal_error: 'حدثت مشكلة في الخادم. حاول بعد قليل.',
+    body_too_large: 'الحجم أكبر من أن يُرسل.',
     rate_limited: 'محاولات كثيرة. انتظر دقيقة وحاول مجددًا.',
     validation_failed: 'لم تُقبل بعض البيانات. راجعها وحاول مجددًا.',
     storage_failed:

@@ -50,6 +50,8 @@ export const en = {
     access_denied: 'Your account is not allowed to do this.',
     not_found: 'This no longer exists.',
     database_unavailable: 'The server is busy. Try again in a moment.',
+    internal_error: 'The server had a problem. Try again in a moment.',
+    body_too_large: 'This is too large to send.',
     rate_limited: 'Too many attempts. Wait a minute and try again.',
     validation_failed:
       'Some details were not accepted. Check them and try again.',

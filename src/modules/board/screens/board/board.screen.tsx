@@ -84,6 +84,7 @@ export function BoardScreen(): ReactElement {
     <Screen
       title={t('title')}
       subtitle={model.subtitle}
+      isLive={!query.error}
       search={canSearch ? search : undefined}
       searchPlaceholder={t('searchHint')}
       actions={<NotificationBell variant="plain" />}
