@@ -18,6 +18,7 @@ from wardiya.api.middleware import (
     BodyLimitErrorMiddleware,
     RequireTlsMiddleware,
     ServerTimeMiddleware,
+    UpgradeRateMiddleware,
 )
 from wardiya.api.routers import ROUTERS
 from wardiya.api.sockets import register_connection_handler
@@ -83,7 +84,8 @@ def bind_api(api: FastAPI, context: AppContext, *, runs_jobs: bool = True) -> AS
 def create_app() -> ASGIApp:
     """The application factory of `wardiya serve`."""
     configure_logging()
-    app = RequireTlsMiddleware(bind_api(create_api(), create_context(Settings())))
+    bound_app = bind_api(create_api(), create_context(Settings()))
+    app = RequireTlsMiddleware(UpgradeRateMiddleware(bound_app))
     # A full collection stalls every socket. This exempts the objects that live until exit.
     gc.freeze()
     # A broadcast allocates tens of thousands of short-lived objects. With the default threshold

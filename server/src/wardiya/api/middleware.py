@@ -1,10 +1,13 @@
 """ASGI middleware."""
 
+import asyncio
+
 from starlette.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from wardiya.core.clock import get_now
 from wardiya.core.errors import ErrorResponse
+from wardiya.core.limits import MIN_UPGRADE_INTERVAL_SEC
 
 SERVER_TIME_HEADER = "x-server-time"
 BODY_TOO_LARGE = ErrorResponse(
@@ -65,3 +68,21 @@ class RequireTlsMiddleware:
             await JSONResponse(error.model_dump(), 403)(scope, receive, send)
         else:
             await self.app(scope, receive, send)
+
+
+class UpgradeRateMiddleware:
+    """Delays WebSocket upgrades so that they start at least MIN_UPGRADE_INTERVAL_SEC apart.
+
+    A fleet that reconnects at once would otherwise occupy the event loop for seconds, and delay
+    the positions of the buses that stayed connected.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+        self._lock = asyncio.Lock()
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "websocket":
+            async with self._lock:
+                await asyncio.sleep(MIN_UPGRADE_INTERVAL_SEC)
+        await self.app(scope, receive, send)

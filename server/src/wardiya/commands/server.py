@@ -69,6 +69,8 @@ def serve_api(
         # Paths and query strings contain account references.
         access_log=False,
         ws_per_message_deflate=False,
+        # Engine.IO has its own heartbeat.
+        ws_ping_interval=None,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         # Buffered positions are stored after the last request, which must not wait forever.
         timeout_graceful_shutdown=_SHUTDOWN_TIMEOUT_SEC,
