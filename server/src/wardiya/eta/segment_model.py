@@ -13,7 +13,8 @@ ALL_DAY_PRIOR_WEIGHT = 2.0
 CLEAR_ROAD_PRIOR_WEIGHT = 1.5
 NO_HOLD_PRIOR_SEC_SQUARED = 20_000
 
-CLIP_MARGIN_SEC = 20
+# A tighter clip cuts off the long tail of travel times, which makes predictions early.
+CLIP_MARGIN_SEC = 60
 OUTLIER_RATIO = 4
 OUTLIER_MARGIN_SEC = 180
 
