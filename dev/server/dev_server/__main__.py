@@ -7,6 +7,7 @@ import sys
 from contextlib import ExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from types import FrameType
 
 import click
 import psycopg
@@ -25,6 +26,12 @@ from wardiya.main import bind_api, create_api
 from wardiya.users.passwords import crypt_context
 
 DEV_DIRECTORY = Path(__file__).parents[3] / ".dev"
+
+
+class GracefulServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # `npm run dev` delivers Ctrl-C twice, and uvicorn aborts its shutdown on a second SIGINT.
+        super().handle_exit(signal.SIGTERM, frame)
 
 
 async def serve_api(port: int, database_url: str, directory: Path, *, is_temporary: bool) -> None:
@@ -51,7 +58,7 @@ async def serve_api(port: int, database_url: str, directory: Path, *, is_tempora
     logging.getLogger("uvicorn.error").addFilter(
         lambda record: record.levelno > logging.INFO or "running on" in record.getMessage()
     )
-    await uvicorn.Server(config).serve()
+    await GracefulServer(config).serve()
 
 
 @click.command()
