@@ -23,13 +23,16 @@ from wardiya.api.middleware import (
 from wardiya.api.routers import ROUTERS
 from wardiya.api.sockets import register_connection_handler
 from wardiya.api.tracking_sockets import register_tracking_handlers
+from wardiya.auth.authenticator import Authenticator
 from wardiya.core.context import AppContext, create_context
 from wardiya.core.errors import ErrorResponse
+from wardiya.core.group_commit import GroupCommitter
 from wardiya.core.limits import MAX_BODY_BYTES
 from wardiya.core.logs import configure_logging
 from wardiya.core.settings import Settings
 from wardiya.scheduler import create_scheduler
 from wardiya.tracking.tracker import Tracker
+from wardiya.workflows.trip_records import record_trip_writes
 
 logger = structlog.get_logger()
 
@@ -73,7 +76,9 @@ def bind_api(api: FastAPI, context: AppContext, *, runs_jobs: bool = True) -> AS
     api.state.context = context
     api.state.runs_jobs = runs_jobs
     api.state.tracker = Tracker(context)
-    register_connection_handler(context)
+    api.state.authenticator = Authenticator(context)
+    api.state.committer = GroupCommitter(context.database, record_trip_writes)
+    register_connection_handler(context, api.state.authenticator)
     register_tracking_handlers(context, api.state.tracker)
     register_message_handlers(context)
     http_app = ServerTimeMiddleware(BodyLimitErrorMiddleware(api))

@@ -53,3 +53,29 @@ async def test_local_id_of_another_kind_is_refused(driver_client, running_trip):
     results = await post_sync(driver_client, [fare_item, {"kind": "fare.void", "body": void_body}])
 
     assert results[1]["error"]["code"] == "local_id_reused"
+
+
+async def test_results_keep_the_order_of_mixed_items(driver_client, running_trip):
+    stop_id = str(running_trip.route_version.stops[1].id)
+    body = {"stopId": stop_id, "boarded": 2, "alighted": 0}
+    trip_items = [
+        {"kind": kind, "targetId": str(running_trip.id), "body": build_queued_payload(**body)}
+        for kind in ("trip.count", "trip.arrival", "trip.end")
+    ]
+    items = [build_fare_item(running_trip.id), *trip_items, build_fare_item(running_trip.id)]
+
+    results = await post_sync(driver_client, items)
+
+    distinctive_fields = ["amount", "boarded", "arrivedAt", "actualEnd", "amount"]
+    pairs = zip(results, distinctive_fields, strict=True)
+    assert all(result["record"][field] is not None for result, field in pairs)
+
+
+async def test_void_follows_the_fare_that_precedes_it(driver_client, running_trip, factory):
+    fare_item = build_fare_item(running_trip.id)
+    void_body = build_queued_payload(fareLocalId=fare_item["body"]["localId"], reason="Mistake")
+
+    results = await post_sync(driver_client, [fare_item, {"kind": "fare.void", "body": void_body}])
+
+    [fare] = await factory.fetch_rows(Fare)
+    assert (results[0]["record"]["voidedAt"], fare.void_reason) == (None, "Mistake")

@@ -15,6 +15,7 @@ from dev_server.simulator.timeline import list_due_writes, locate_bus
 from wardiya.api.sync import SyncRequest, sync_writes
 from wardiya.core.clock import get_now
 from wardiya.core.context import AppContext
+from wardiya.core.group_commit import GroupCommitter
 from wardiya.routes.models import Route, RouteVersion
 from wardiya.shifts.assignment import find_overlapping_shifts
 from wardiya.shifts.models import Shift, ShiftEndSource, ShiftStatus
@@ -25,6 +26,7 @@ from wardiya.trips.schemas import ShiftDetailResponse
 from wardiya.users.models import Principal, Role
 from wardiya.workflows.shift_driving import end_active_shift
 from wardiya.workflows.shift_planning import plan_shift
+from wardiya.workflows.trip_records import record_trip_writes
 
 # The simulator catches up with a shift younger than this. An older one is replaced.
 MAX_SHIFT_AGE = timedelta(minutes=45)
@@ -78,9 +80,9 @@ async def _drive_until_now(
 ) -> None:
     time = get_now() if bus.has_signal else get_now() - SIGNAL_AGE
     driver = Principal(shift.driver_id, Role.DRIVER, session_id=uuid4())
-    async with context.database.begin_transaction() as session:
-        body = SyncRequest(items=list_due_writes(bus, shift, time))
-        await sync_writes(context, session, driver, body)
+    committer = GroupCommitter(context.database, record_trip_writes)
+    body = SyncRequest(items=list_due_writes(bus, shift, time))
+    await sync_writes(context, committer, driver, body)
     await tracker.record_position(driver, locate_bus(bus, shift, time))
 
 

@@ -7,11 +7,12 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from wardiya.auth.sessions import authenticate_token
+from wardiya.auth.authenticator import Authenticator
 from wardiya.core.context import AppContext
 from wardiya.core.errors import ForbiddenError, UnauthorizedError
 from wardiya.core.pagination import PageRequest
 from wardiya.users.models import Principal, Role
+from wardiya.workflows.trip_records import TripWriteCommitter
 
 
 async def get_context(request: Request) -> AppContext:
@@ -20,6 +21,14 @@ async def get_context(request: Request) -> AppContext:
 
 
 Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_committer(request: Request) -> TripWriteCommitter:
+    committer: TripWriteCommitter = request.app.state.committer
+    return committer
+
+
+Committer = Annotated[TripWriteCommitter, Depends(get_committer)]
 
 
 async def get_session(context: Context) -> AsyncIterator[AsyncSession]:
@@ -33,10 +42,11 @@ Paging = Annotated[PageRequest, Depends()]
 _Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def require_user(context: Context, session: Session, credentials: _Credentials) -> Principal:
+async def require_user(request: Request, credentials: _Credentials) -> Principal:
     if credentials is None:
         raise UnauthorizedError("invalid_token", "The Authorization header has no bearer token")
-    return await authenticate_token(session, context.settings, credentials.credentials)
+    authenticator: Authenticator = request.app.state.authenticator
+    return await authenticator.authenticate_token(credentials.credentials)
 
 
 AnyUser = Annotated[Principal, Depends(require_user)]

@@ -3,8 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from wardiya.api.dependencies import AnyUser, Driver, Paging, Session
-from wardiya.api.queued_write import QueuedWrite
+from wardiya.api.dependencies import AnyUser, Committer, Driver, Paging, Session
+from wardiya.api.queued_write import QueuedTripWrite, QueuedWrite
 from wardiya.core.pagination import Page
 from wardiya.fares.models import Fare
 from wardiya.fares.schemas import FareCreate, FareResponse, FareVoidCreate, FareVoidResponse
@@ -12,14 +12,16 @@ from wardiya.fares.service import list_fares
 from wardiya.shifts.access import load_accessible_shift
 from wardiya.trips.access import load_accessible_trip
 from wardiya.trips.models import Trip
-from wardiya.workflows.fares import record_fare, void_fare
+from wardiya.trips.writes import TripWrite
+from wardiya.workflows.fares import void_fare
 
 router = APIRouter(tags=["fares"])
 
 
 @router.post("/fares", status_code=201)
-async def create_fare(session: Session, principal: Driver, body: FareCreate) -> FareResponse:
-    return FareResponse.model_validate(await record_fare(session, principal, body))
+async def create_fare(committer: Committer, principal: Driver, body: FareCreate) -> FareResponse:
+    fare = await committer.commit_write(TripWrite(principal, body.trip_id, body))
+    return FareResponse.model_validate(fare)
 
 
 @router.post("/fare-voids", status_code=201)
@@ -46,7 +48,7 @@ async def list_shift_fares(
     return await list_fares(session, Fare.trip_id.in_(trip_ids), page)
 
 
-QUEUED_WRITES = {
-    "fare.create": QueuedWrite(create_fare, FareCreate),
+QUEUED_WRITES: dict[str, QueuedWrite | QueuedTripWrite] = {
+    "fare.create": QueuedTripWrite(FareCreate, FareResponse),
     "fare.void": QueuedWrite(create_fare_void, FareVoidCreate),
 }

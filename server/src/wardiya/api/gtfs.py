@@ -6,7 +6,7 @@ from fastapi import APIRouter, BackgroundTasks, Depends, Request
 from sqlalchemy import select
 from starlette.datastructures import UploadFile
 
-from wardiya.api.dependencies import Context, Dispatcher, Paging, Session
+from wardiya.api.dependencies import Context, Dispatcher, Paging, Session, require_dispatcher
 from wardiya.core.errors import InvalidFieldError
 from wardiya.core.pagination import Page, fetch_page
 from wardiya.gtfs import archive, imports
@@ -23,11 +23,6 @@ _FORM_SCHEMA = {
 }
 
 
-async def release_connection(context: Context, session: Session, _: Dispatcher) -> None:
-    """End the access check's transaction, so that a slow upload holds no database connection."""
-    await context.database.commit_transaction(session)
-
-
 async def receive_feed(request: Request) -> AsyncIterator[UploadFile]:
     """FastAPI would store a declared file parameter before it checks the role."""
     # The form stays open until the request's background task has ended.
@@ -41,7 +36,7 @@ async def receive_feed(request: Request) -> AsyncIterator[UploadFile]:
     "/gtfs-imports",
     status_code=202,
     max_body_size=archive.MAX_ARCHIVE_BYTES,
-    dependencies=[Depends(release_connection)],
+    dependencies=[Depends(require_dispatcher)],
     openapi_extra={
         "requestBody": {
             "required": True,

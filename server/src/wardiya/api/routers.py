@@ -27,13 +27,16 @@ from wardiya.api import (
 )
 
 ROUTERS = [
+    # A request tries the routers in order, so those of the frequent writes come first.
+    sync.router,
+    trips.router,
+    fares.router,
     auth.router,
     board.router,
     deletion.router,
     drivers.router,
     dues.router,
     eta.router,
-    fares.router,
     gtfs.router,
     me.router,
     messages.router,
@@ -46,8 +49,6 @@ ROUTERS = [
     settlements.router,
     shifts.router,
     staff_cards.router,
-    sync.router,
     system.router,
-    trips.router,
     vehicles.router,
 ]

@@ -1,6 +1,5 @@
 """Authentication of sockets and validation of the events that they send."""
 
-import asyncio
 from collections.abc import Awaitable, Callable
 from typing import Any, TypeVar
 
@@ -8,11 +7,10 @@ from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from wardiya.api.dependencies import check_role
-from wardiya.auth.sessions import authenticate_token
+from wardiya.auth.authenticator import Authenticator
 from wardiya.core.context import AppContext
 from wardiya.core.database import TRANSIENT_ERRORS, report_transient_error
 from wardiya.core.errors import ApiError, build_validation_response
-from wardiya.core.limits import MAX_CONCURRENT_HANDSHAKE_COUNT
 from wardiya.core.realtime import (
     DISPATCHERS_ROOM,
     DRIVERS_ROOM,
@@ -25,16 +23,13 @@ from wardiya.users.models import Principal, Role
 EventT = TypeVar("EventT", bound=ClientEvent)
 
 
-def register_connection_handler(context: AppContext) -> None:
+def register_connection_handler(context: AppContext, authenticator: Authenticator) -> None:
     server = context.realtime.server
-    # A fleet that reconnects at once would otherwise queue ahead of every other use of the pool.
-    handshake_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HANDSHAKE_COUNT)
 
     async def handle_connect(socket_id: str, _environ: object, auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
-            async with handshake_semaphore, context.database.begin_transaction() as session:
-                principal = await authenticate_token(session, context.settings, str(token))
+            principal = await authenticator.authenticate_token(str(token))
         except ApiError as error:
             raise SocketRefusedError(error.response.code) from None
         except TRANSIENT_ERRORS as error:

@@ -2,8 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from wardiya.api.dependencies import AnyUser, Driver, Session
-from wardiya.api.queued_write import QueuedWrite
+from wardiya.api.dependencies import AnyUser, Committer, Driver, Session
+from wardiya.api.queued_write import QueuedTripWrite, QueuedWrite
 from wardiya.core.schemas import QueuedBody
 from wardiya.trips.access import load_accessible_trip
 from wardiya.trips.details import fetch_trips
@@ -17,12 +17,8 @@ from wardiya.trips.schemas import (
     TripStart,
     TripStateResponse,
 )
-from wardiya.workflows.trip_driving import (
-    record_arrival,
-    record_passenger_count,
-    record_trip_end,
-    record_trip_start,
-)
+from wardiya.trips.writes import TripWrite
+from wardiya.workflows.trip_driving import record_trip_end, record_trip_start
 
 router = APIRouter(tags=["trips"])
 
@@ -51,24 +47,24 @@ async def end_trip(
 
 @router.post("/trips/{trip_id}/arrivals")
 async def create_arrival(
-    session: Session, principal: Driver, trip_id: UUID, body: ArrivalCreate
+    committer: Committer, principal: Driver, trip_id: UUID, body: ArrivalCreate
 ) -> StopEventResponse:
     """The first arrival at a stop wins; a later one returns the stop event unchanged."""
-    event = await record_arrival(session, principal, trip_id, body)
+    event = await committer.commit_write(TripWrite(principal, trip_id, body))
     return StopEventResponse.model_validate(event)
 
 
 @router.post("/trips/{trip_id}/counts", status_code=201)
 async def create_passenger_count(
-    session: Session, principal: Driver, trip_id: UUID, body: PassengerCountCreate
+    committer: Committer, principal: Driver, trip_id: UUID, body: PassengerCountCreate
 ) -> PassengerCountResponse:
-    count = await record_passenger_count(session, principal, trip_id, body)
+    count = await committer.commit_write(TripWrite(principal, trip_id, body))
     return PassengerCountResponse.model_validate(count)
 
 
-QUEUED_WRITES = {
+QUEUED_WRITES: dict[str, QueuedWrite | QueuedTripWrite] = {
     "trip.start": QueuedWrite(start_trip, TripStart, "trip_id"),
     "trip.end": QueuedWrite(end_trip, QueuedBody, "trip_id"),
-    "trip.arrival": QueuedWrite(create_arrival, ArrivalCreate, "trip_id"),
-    "trip.count": QueuedWrite(create_passenger_count, PassengerCountCreate, "trip_id"),
+    "trip.arrival": QueuedTripWrite(ArrivalCreate, StopEventResponse, "trip_id"),
+    "trip.count": QueuedTripWrite(PassengerCountCreate, PassengerCountResponse, "trip_id"),
 }

@@ -1,9 +1,9 @@
-"""Issue, check, rotate and revoke the tokens of a sign-in."""
+"""Issue, rotate and revoke the tokens of a sign-in."""
 
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.auth.models import AuthSession
@@ -14,16 +14,10 @@ from wardiya.core.errors import UnauthorizedError
 from wardiya.core.realtime import get_session_room
 from wardiya.core.settings import Settings
 from wardiya.core.tokens import decode_token, encode_token
-from wardiya.users.models import Principal, User
+from wardiya.users.models import User
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=30)
-
-_SELECT_SESSION_USER = (
-    select(User.id, User.role)
-    .join(AuthSession)
-    .where(AuthSession.id == bindparam("session_id"), User.active)
-)
 
 
 def _issue_tokens(settings: Settings, session_id: UUID, generation: int) -> TokenPair:
@@ -42,17 +36,6 @@ async def open_session(session: AsyncSession, settings: Settings, user_id: UUID)
     session.add(auth_session)
     await session.flush()
     return _issue_tokens(settings, auth_session.id, auth_session.generation)
-
-
-async def authenticate_token(
-    session: AsyncSession, settings: Settings, access_token: str
-) -> Principal:
-    session_id = UUID(decode_token(settings, "access", access_token)["sid"])
-    connection = await session.connection()
-    row = (await connection.execute(_SELECT_SESSION_USER, {"session_id": session_id})).first()
-    if row is None:
-        raise UnauthorizedError("invalid_token", f"session_id={session_id} is revoked")
-    return Principal(row.id, row.role, session_id)
 
 
 async def refresh_session(

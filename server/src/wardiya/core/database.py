@@ -1,5 +1,6 @@
 """Transactions, and the realtime actions that follow their commit."""
 
+from collections import deque
 from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from contextlib import asynccontextmanager
 from typing import TypeVar
@@ -64,28 +65,26 @@ class Database:
                 "tcp_user_timeout": 30_000,
             },
         )
-        self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self._realtime = realtime
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[AsyncSession]:
         """Commit when the block ends, or roll back when it raises."""
-        async with self._create_session() as session:
+        async with self.create_session() as session:
             yield session
-            await self.commit_transaction(session)
+            await session.commit()
+            await self.run_commit_actions(session)
 
-    async def commit_transaction(self, session: AsyncSession) -> None:
-        await session.commit()
-        for action in session.info.pop(_COMMIT_ACTIONS_KEY, []):
-            await action(self._realtime)
-
-    async def roll_back_transaction(self, session: AsyncSession) -> None:
-        await session.rollback()
-        session.info.pop(_COMMIT_ACTIONS_KEY, None)
+    async def run_commit_actions(self, session: AsyncSession) -> None:
+        """Concurrent calls for one session run each action once."""
+        actions = session.info.get(_COMMIT_ACTIONS_KEY)
+        while actions:
+            await actions.popleft()(self._realtime)
 
 
 def run_after_commit(session: AsyncSession, action: CommitAction) -> None:
-    session.info.setdefault(_COMMIT_ACTIONS_KEY, []).append(action)
+    session.info.setdefault(_COMMIT_ACTIONS_KEY, deque()).append(action)
 
 
 def emit_after_commit(session: AsyncSession, event: ServerEvent, rooms: Sequence[str]) -> None:

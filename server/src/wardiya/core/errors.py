@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Mapping
 from typing import Any, ClassVar
 
-from pydantic import JsonValue
+from pydantic import JsonValue, ValidationError
 
 from wardiya.core.schemas import ApiModel
 
@@ -66,6 +66,15 @@ class InvalidFieldError(ApiError):
     ) -> None:
         super().__init__(code, message, details)
         self.response.fields = [FieldError(field=field, code=code, message=message)]
+
+
+class InvalidBodyError(ApiError):
+    status_code = 422
+
+    def __init__(self, error: ValidationError) -> None:
+        response = build_validation_response(error.errors())
+        super().__init__(response.code, response.message)
+        self.response = response
 
 
 class LockedError(ApiError):

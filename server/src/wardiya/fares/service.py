@@ -1,22 +1,28 @@
 """Recording and listing fares."""
 
-from uuid import UUID
+from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, Text, Uuid, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.errors import InvalidFieldError
 from wardiya.core.pagination import Page, PageRequest, fetch_page
+from wardiya.core.parameters import bind_rows
 from wardiya.core.text import normalize_identifier
 from wardiya.fares.accounts import build_account_key
 from wardiya.fares.models import Fare, FareMethod, FareStatus, FareVoid
 from wardiya.fares.schemas import FareCreate, FareResponse
+from wardiya.shifts.models import Shift
 from wardiya.shifts.recording import clamp_recorded_at, find_vehicle_id_at, flag_if_closed
-from wardiya.trips.access import load_accessible_trip
-from wardiya.users.models import Principal
+from wardiya.trips.writes import TripWrite, load_written_trips
 
-_SELECT_EARLIER_VOID = select(FareVoid.recorded_at, FareVoid.reason).where(
-    FareVoid.driver_id == bindparam("driver_id"), FareVoid.fare_local_id == bindparam("local_id")
+FareWrite = TripWrite[FareCreate]
+
+_NEW_FARES = bind_rows(driver_id=Uuid, local_id=Text)
+_SELECT_EARLIER_VOIDS = select(FareVoid).join(
+    _NEW_FARES,
+    (_NEW_FARES.c.driver_id == FareVoid.driver_id)
+    & (_NEW_FARES.c.local_id == FareVoid.fare_local_id),
 )
 
 
@@ -30,16 +36,14 @@ def assign_account(fare: Fare, account_ref: str | None) -> None:
     fare.account_key = account_key
 
 
-async def create_fare(
-    session: AsyncSession, driver: Principal, fare_id: UUID, body: FareCreate
-) -> Fare:
-    trip = await load_accessible_trip(session, driver, body.trip_id)
-    created_at = clamp_recorded_at(trip.shift, body.recorded_at)
+async def _build_fare(session: AsyncSession, write: FareWrite, shift: Shift) -> Fare:
+    body = write.body
+    created_at = clamp_recorded_at(shift, body.recorded_at)
     fare = Fare(
-        id=fare_id,
-        trip_id=trip.id,
-        driver_id=driver.id,
-        vehicle_id=await find_vehicle_id_at(session, trip.shift, created_at),
+        id=write.record_id,
+        trip_id=write.trip_id,
+        driver_id=write.driver.id,
+        vehicle_id=await find_vehicle_id_at(session, shift, created_at),
         method=body.method,
         amount=body.amount,
         status=FareStatus.PAID,
@@ -49,13 +53,29 @@ async def create_fare(
     if body.method is FareMethod.POSTPAID:
         fare.status = FareStatus.PENDING
         assign_account(fare, body.account_ref)
-    parameters = {"driver_id": driver.id, "local_id": body.local_id}
-    if earlier_void := (await session.execute(_SELECT_EARLIER_VOID, parameters)).first():
-        fare.voided_at, fare.void_reason = earlier_void
-    flag_if_closed(session, trip.shift)
-    session.add(fare)
-    await session.flush()
     return fare
+
+
+async def create_fares(session: AsyncSession, writes: Sequence[FareWrite]) -> dict[FareWrite, Fare]:
+    trips = await load_written_trips(session, writes)
+    parameters = {
+        "driver_ids": [write.driver.id for write in writes],
+        "local_ids": [write.body.local_id for write in writes],
+    }
+    earlier_voids = {
+        (fare_void.driver_id, fare_void.fare_local_id): fare_void
+        for fare_void in await session.scalars(_SELECT_EARLIER_VOIDS, parameters)
+    }
+    fares = {}
+    for write in writes:
+        shift = trips[write.trip_id].shift
+        fare = fares[write] = await _build_fare(session, write, shift)
+        if earlier_void := earlier_voids.get((fare.driver_id, fare.local_id)):
+            fare.voided_at, fare.void_reason = earlier_void.recorded_at, earlier_void.reason
+        flag_if_closed(session, shift)
+    session.add_all(fares.values())
+    await session.flush()
+    return fares
 
 
 async def list_fares(

@@ -1,23 +1,13 @@
-"""Fare writes and their effects on dues."""
+"""Voiding a fare, and its effects on dues."""
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.idempotency import claim_local_id
 from wardiya.dues.fare_changes import handle_fare_change
-from wardiya.fares.models import Fare, FareVoid
-from wardiya.fares.schemas import FareCreate, FareVoidCreate
-from wardiya.fares.service import create_fare
+from wardiya.fares.models import FareVoid
+from wardiya.fares.schemas import FareVoidCreate
 from wardiya.fares.voiding import create_fare_void
 from wardiya.users.models import Principal
-
-
-async def record_fare(session: AsyncSession, driver: Principal, body: FareCreate) -> Fare:
-    claim = await claim_local_id(session, driver.id, body.local_id, "fare.create")
-    if claim.is_repeat:
-        return await session.get_one(Fare, claim.record_id)
-    fare = await create_fare(session, driver, claim.record_id, body)
-    await handle_fare_change(session, driver, fare)
-    return fare
 
 
 async def void_fare(session: AsyncSession, principal: Principal, body: FareVoidCreate) -> FareVoid:
