@@ -4,13 +4,13 @@ import asyncio
 from collections.abc import Awaitable, Callable, Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from itertools import islice
 from typing import Generic, TypeVar
 from uuid import UUID
 
 import structlog
 from sqlalchemy.exc import SQLAlchemyError
 
+from wardiya.core.batching import Batcher
 from wardiya.core.clock import get_now
 from wardiya.core.errors import UnavailableError
 
@@ -19,7 +19,6 @@ ValueT = TypeVar("ValueT")
 logger = structlog.get_logger()
 
 IDLE_TIMEOUT = timedelta(minutes=5)
-BATCH_DELAY_SEC = 0.02
 LOAD_TIMEOUT_SEC = 5
 
 
@@ -41,12 +40,10 @@ class BatchCache(Generic[ValueT]):
     ) -> None:
         self._load_values = load_values
         self._max_age = max_age
-        self._batch_size = batch_size
+        self._batcher = Batcher(self._load_batch, batch_size)
         self._entries: dict[UUID, _Entry[ValueT]] = {}
         self._stale_keys: set[UUID] = set()
-        # A future's result tells whether the database answered.
-        self._pending_loads: dict[UUID, asyncio.Future[bool]] = {}
-        self._load_task: asyncio.Task[None] | None = None
+        self._pending_loads: dict[UUID, asyncio.Task[bool]] = {}
 
     def get_cached_value(self, key: UUID, now: datetime) -> ValueT | None:
         entry = self._entries.get(key)
@@ -77,35 +74,28 @@ class BatchCache(Generic[ValueT]):
             key: entry for key, entry in self._entries.items() if entry.used_at > cutoff
         }
 
-    def _request_load(self, key: UUID) -> asyncio.Future[bool]:
+    def _request_load(self, key: UUID) -> asyncio.Task[bool]:
         if key not in self._pending_loads:
-            self._pending_loads[key] = asyncio.get_running_loop().create_future()
-        if self._load_task is None or self._load_task.done():
-            self._load_task = asyncio.create_task(self._load_pending_keys())
+            self._pending_loads[key] = self._batcher.add_items([key])
         return self._pending_loads[key]
 
-    async def _load_pending_keys(self) -> None:
-        while self._pending_loads:
-            await asyncio.sleep(BATCH_DELAY_SEC)
-            keys = list(islice(self._pending_loads, self._batch_size))
-            has_loaded = False
-            try:
-                await self._load_batch(keys)
-                has_loaded = True
-            except (SQLAlchemyError, TimeoutError) as error:
-                logger.warning(
-                    "cache_load_failed", key_count=len(keys), error_type=type(error).__name__
-                )
-            finally:
-                for key in keys:
-                    self._pending_loads.pop(key).set_result(has_loaded)
-
-    async def _load_batch(self, keys: list[UUID]) -> None:
-        async with asyncio.timeout(LOAD_TIMEOUT_SEC):
-            values = await self._load_values(keys)
+    async def _load_batch(self, keys: list[UUID]) -> bool:
+        """Return whether the database answered."""
+        try:
+            async with asyncio.timeout(LOAD_TIMEOUT_SEC):
+                values = await self._load_values(keys)
+        except (SQLAlchemyError, TimeoutError) as error:
+            logger.warning(
+                "cache_load_failed", key_count=len(keys), error_type=type(error).__name__
+            )
+            return False
+        finally:
+            for key in keys:
+                del self._pending_loads[key]
         now = get_now()
         for key in keys:
             if key in values:
                 self._entries[key] = _Entry(values[key], now, now)
             else:
                 self._entries.pop(key, None)
+        return True
