@@ -13,7 +13,6 @@ def register_tracking_handlers(context: AppContext, tracker: Tracker) -> None:
     ) -> None:
         if reply := await tracker.record_position(driver, update):
             # The socket is on this worker, so the reply need not pass through Redis.
-            payload = reply.model_dump(mode="json")
-            await server.emit(reply.event_name, payload, to=socket_id, ignore_queue=True)
+            await server.emit(reply.event_name, reply, to=socket_id, ignore_queue=True)
 
     register_event_handler(context, LocationUpdateEvent, Role.DRIVER, handle_location_update)

@@ -9,6 +9,7 @@ from uuid import UUID
 
 import socketio
 import structlog
+from pydantic_core import to_json
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
@@ -45,9 +46,19 @@ class ClientEvent(ApiModel):
     event_name: ClassVar[str]
 
 
-class _TextPacket(socketio.packet.Packet):  # type: ignore[misc]
-    """No event has binary data, and searching each payload for it is slow."""
+class _ModelJson:
+    """The JSON module of the packets and of Redis messages. It encodes a model in one pass."""
 
+    loads = staticmethod(socketio.packet.Packet.json.loads)
+
+    @staticmethod
+    def dumps(value: object, **_options: object) -> str:
+        return to_json(value).decode()
+
+
+class _TextPacket(socketio.packet.Packet):  # type: ignore[misc]
+    json = _ModelJson
+    # No event has binary data, and searching each payload for it is slow.
     uses_binary_events = False
     allow_binary_packets = False
 
@@ -130,7 +141,7 @@ class Realtime:
     async def emit_event(self, event: ServerEvent, rooms: Sequence[str]) -> None:
         # Socket.IO treats an empty recipient list as every connected client.
         if rooms:
-            await self.server.emit(event.event_name, event.model_dump(mode="json"), to=list(rooms))
+            await self.server.emit(event.event_name, event, to=list(rooms))
 
     async def disconnect_room(self, room: str) -> None:
         await self.server.close_room(room)
