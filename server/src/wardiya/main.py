@@ -18,7 +18,7 @@ from wardiya.api.middleware import (
     BodyLimitErrorMiddleware,
     RequireTlsMiddleware,
     ServerTimeMiddleware,
-    UpgradeRateMiddleware,
+    SocketSignInTimeoutMiddleware,
 )
 from wardiya.api.routers import ROUTERS
 from wardiya.api.sockets import register_connection_handler
@@ -82,15 +82,13 @@ def bind_api(api: FastAPI, context: AppContext, *, runs_jobs: bool = True) -> AS
     register_tracking_handlers(context, api.state.tracker)
     register_message_handlers(context)
     http_app = ServerTimeMiddleware(BodyLimitErrorMiddleware(api))
-    app: ASGIApp = socketio.ASGIApp(context.realtime.server, http_app)
-    return app
+    return SocketSignInTimeoutMiddleware(socketio.ASGIApp(context.realtime.server, http_app))
 
 
 def create_app() -> ASGIApp:
     """The application factory of `wardiya serve`."""
     configure_logging()
-    bound_app = bind_api(create_api(), create_context(Settings()))
-    app = RequireTlsMiddleware(UpgradeRateMiddleware(bound_app))
+    app = RequireTlsMiddleware(bind_api(create_api(), create_context(Settings())))
     # A full collection stalls every socket. This exempts the objects that live until exit.
     gc.freeze()
     # A broadcast allocates tens of thousands of short-lived objects. With the default threshold

@@ -1,13 +1,16 @@
 """ASGI middleware."""
 
 import asyncio
+from contextlib import suppress
 
 from starlette.responses import JSONResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from wardiya.core.clock import get_now
 from wardiya.core.errors import ErrorResponse
-from wardiya.core.limits import MIN_UPGRADE_INTERVAL_SEC
+from wardiya.core.limits import SOCKET_SIGN_IN_TIMEOUT_SEC
+
+_SIGN_IN_TIMEOUT_KEY = "wardiya.sign_in_timeout"
 
 SERVER_TIME_HEADER = "x-server-time"
 BODY_TOO_LARGE = ErrorResponse(
@@ -70,19 +73,22 @@ class RequireTlsMiddleware:
             await self.app(scope, receive, send)
 
 
-class UpgradeRateMiddleware:
-    """Delays WebSocket upgrades so that they start at least MIN_UPGRADE_INTERVAL_SEC apart.
-
-    A fleet that reconnects at once would otherwise occupy the event loop for seconds, and delay
-    the positions of the buses that stayed connected.
-    """
+class SocketSignInTimeoutMiddleware:
+    """Closes a WebSocket that has not signed in within SOCKET_SIGN_IN_TIMEOUT_SEC."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
-        self._lock = asyncio.Lock()
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] == "websocket":
-            async with self._lock:
-                await asyncio.sleep(MIN_UPGRADE_INTERVAL_SEC)
-        await self.app(scope, receive, send)
+        if scope["type"] != "websocket":
+            await self.app(scope, receive, send)
+            return
+        with suppress(TimeoutError):
+            async with asyncio.timeout(SOCKET_SIGN_IN_TIMEOUT_SEC) as timeout:
+                await self.app({**scope, _SIGN_IN_TIMEOUT_KEY: timeout}, receive, send)
+
+
+def cancel_sign_in_timeout(scope: Scope) -> None:
+    # The timeout has ended if the socket closed during the token check.
+    with suppress(RuntimeError):
+        scope[_SIGN_IN_TIMEOUT_KEY].reschedule(None)

@@ -7,6 +7,7 @@ from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from wardiya.api.dependencies import check_role
+from wardiya.api.middleware import cancel_sign_in_timeout
 from wardiya.auth.authenticator import Authenticator
 from wardiya.core.context import AppContext
 from wardiya.core.database import TRANSIENT_ERRORS, report_transient_error
@@ -26,7 +27,7 @@ EventT = TypeVar("EventT", bound=ClientEvent)
 def register_connection_handler(context: AppContext, authenticator: Authenticator) -> None:
     server = context.realtime.server
 
-    async def handle_connect(socket_id: str, _environ: object, auth: object = None) -> None:
+    async def handle_connect(socket_id: str, environ: dict[str, Any], auth: object = None) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             principal = await authenticator.authenticate_token(str(token))
@@ -34,6 +35,7 @@ def register_connection_handler(context: AppContext, authenticator: Authenticato
             raise SocketRefusedError(error.response.code) from None
         except TRANSIENT_ERRORS as error:
             raise SocketRefusedError(report_transient_error(error).response.code) from None
+        cancel_sign_in_timeout(environ["asgi.scope"])
         await server.save_session(socket_id, {"principal": principal})
         role_room = DISPATCHERS_ROOM if principal.is_dispatcher else DRIVERS_ROOM
         for room in (

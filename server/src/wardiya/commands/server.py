@@ -3,6 +3,7 @@ import ssl
 import click
 import uvicorn
 
+from wardiya.api.upgrade_queue import UpgradeQueueProtocol
 from wardiya.commands.runner import load_settings, report_errors, run_with_context
 from wardiya.core.jobs import run_job
 from wardiya.core.limits import MAX_SOCKET_MESSAGE_BYTES
@@ -58,6 +59,7 @@ def serve_api(
     uvicorn.run(
         "wardiya.main:create_app",
         factory=True,
+        http=UpgradeQueueProtocol,
         host=host,
         port=port,
         workers=workers,
