@@ -1,12 +1,11 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from google.transit.gtfs_realtime_pb2 import FeedMessage, VehiclePosition
 
 from tests.support.profile import create_platform_client, create_positions
-from wardiya.core.clock import get_now
-from wardiya.trips.models import PassengerCount, TripStatus
+from tests.support.shifts import post_count
+from wardiya.trips.models import TripStatus
 
 
 @pytest.fixture
@@ -57,18 +56,9 @@ async def test_imported_route_keeps_the_agencys_ids(fetch_feed, factory, running
     ],
 )
 async def test_occupancy_follows_the_load(
-    fetch_feed, factory, running_trip, load, expected_percentage, expected_status
+    fetch_feed, driver_client, running_trip, load, expected_percentage, expected_status
 ):
-    await factory.insert_row(
-        PassengerCount(
-            trip_id=running_trip.id,
-            stop_id=running_trip.stop_events[0].stop_id,
-            boarded=load,
-            alighted=0,
-            recorded_at=get_now(),
-            local_id=str(uuid4()),
-        )
-    )
+    await post_count(driver_client, running_trip, boarded=load)
 
     vehicle = (await fetch_feed()).entity[0].vehicle
 

@@ -183,9 +183,21 @@ async def test_settled_list_omits_undone_settlements(settlement, dispatcher_clie
 
 @pytest.mark.parametrize(
     ("search", "expected_count"),
-    [("ac 102", 1), ("2140", 1), ("c09", 1), ("r-7731", 1), ("AC-9", 0)],
+    [("ac 102", 1), ("02", 1), ("2140", 1), ("c09", 1), ("r-7731", 1), ("AC-9", 0), ("Z", 0)],
 )
 async def test_settled_list_is_searchable(settlement, dispatcher_client, search, expected_count):
+    settlements = await fetch_items(dispatcher_client, "/settlements", search=search)
+
+    assert len(settlements) == expected_count
+
+
+@pytest.mark.parametrize(("search", "expected_count"), [("AC-102", 1), ("B-7", 1), ("102B", 0)])
+async def test_search_matches_each_account_of_a_settlement_separately(
+    due, factory, past_trip, dispatcher_client, search, expected_count
+):
+    other_due = await create_due(factory, past_trip, account_ref="B-7")
+    await post_settlement(dispatcher_client, due, other_due)
+
     settlements = await fetch_items(dispatcher_client, "/settlements", search=search)
 
     assert len(settlements) == expected_count

@@ -15,7 +15,7 @@ from wardiya.core.group_commit import GroupCommitter
 from wardiya.fares.models import Fare
 from wardiya.fares.schemas import FareCreate
 from wardiya.trips.models import Trip
-from wardiya.trips.schemas import ArrivalCreate
+from wardiya.trips.schemas import ArrivalCreate, PassengerCountCreate
 from wardiya.trips.writes import TripWrite
 from wardiya.users.models import Principal, Role
 from wardiya.workflows.trip_records import record_trip_writes
@@ -47,6 +47,12 @@ def build_fare(trip, driver=None, **fields):
 def build_arrival(trip, stop_index, recorded_at):
     payload = build_queued_payload(recorded_at, stopId=trip.route_version.stops[stop_index].id)
     return TripWrite(build_principal(trip), trip.id, ArrivalCreate.model_validate(payload))
+
+
+def build_count(trip, boarded):
+    stop_id = trip.route_version.stops[0].id
+    payload = build_queued_payload(stopId=stop_id, boarded=boarded, alighted=0)
+    return TripWrite(build_principal(trip), trip.id, PassengerCountCreate.model_validate(payload))
 
 
 async def commit_concurrently(committer, *writes):
@@ -148,3 +154,19 @@ async def test_furthest_stop_in_a_group_sets_each_delay(committer, trips, factor
     )
 
     assert [(await factory.reload_row(trip)).delay_sec for trip in trips] == [180, 120]
+
+
+async def test_counts_in_a_group_set_each_load(committer, trips, factory):
+    await commit_concurrently(
+        committer, build_count(trips[0], 2), build_count(trips[0], 3), build_count(trips[1], 7)
+    )
+
+    assert [(await factory.reload_row(trip)).load for trip in trips] == [5, 7]
+
+
+async def test_load_includes_the_counts_of_concurrent_transactions(context, trips, factory):
+    workers = [GroupCommitter(context.database, record_trip_writes) for _ in range(8)]
+
+    await asyncio.gather(*(worker.commit_write(build_count(trips[0], 1)) for worker in workers))
+
+    assert (await factory.reload_row(trips[0])).load == 8

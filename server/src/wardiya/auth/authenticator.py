@@ -38,8 +38,7 @@ class Authenticator:
         return principal
 
     async def _load_principals(self, session_ids: list[UUID]) -> dict[UUID, Principal]:
-        # psycopg discards its prepared statements on a rollback, so the read commits.
-        async with self._context.database.engine.begin() as connection:
+        async with self._context.database.engine.connect() as connection:
             rows = await connection.execute(_SELECT_PRINCIPALS, {"session_ids": session_ids})
         return {
             session_id: Principal(user_id, role, session_id) for user_id, role, session_id in rows

@@ -7,6 +7,7 @@ from typing import TypeVar
 from uuid import UUID
 
 import structlog
+from pydantic_core import from_json
 from sqlalchemy import URL, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 
@@ -58,8 +59,11 @@ class Database:
             pool_size=settings.database_pool_size,
             max_overflow=0,
             hide_parameters=True,
+            json_deserializer=from_json,
             connect_args={
                 "options": " ".join(f"-c {setting}" for setting in _CONNECTION_SETTINGS),
+                # A prepared statement gets a generic plan, which ignores how selective a search is.
+                "prepare_threshold": None,
                 # The defaults wait minutes for a host that has stopped answering.
                 "connect_timeout": 10,
                 "tcp_user_timeout": 30_000,

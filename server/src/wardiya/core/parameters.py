@@ -1,4 +1,4 @@
-"""Lists as parameters of a statement whose text, and so its prepared form, never changes."""
+"""Lists as single parameters, so that a statement is compiled once for any number of rows."""
 
 from typing import Any
 

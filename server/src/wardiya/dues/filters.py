@@ -2,44 +2,21 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, exists, false, func, or_, select
+from sqlalchemy import ColumnElement, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.errors import ForbiddenError
-from wardiya.core.text import normalize_identifier
 from wardiya.dues.ageing import is_in_bucket, is_overdue
 from wardiya.dues.models import AccountPause, NotificationFare
 from wardiya.dues.schemas import DueFilter
-from wardiya.fares.accounts import build_account_key
+from wardiya.dues.search import build_fare_search
 from wardiya.fares.models import IS_DUE, Fare
-from wardiya.routes.models import Route
 from wardiya.shifts.queries import find_current_shift
-from wardiya.trips.models import Trip
 from wardiya.users.models import Principal
-from wardiya.vehicles.models import Vehicle
 
 
 def is_paused(now: datetime) -> ColumnElement[bool]:
     return exists().where(AccountPause.account_key == Fare.account_key, AccountPause.ends_at > now)
-
-
-async def build_search_condition(session: AsyncSession, search: str) -> ColumnElement[bool]:
-    """Match fares by part of the account, the start of the fleet number or the route code."""
-    identifier = normalize_identifier(search)
-    conditions: list[ColumnElement[bool]] = [false()]
-    if account_key := build_account_key(search):
-        conditions.append(Fare.account_key.contains(account_key, autoescape=True))
-    # Resolving the ids first keeps branches that cannot match out of the scan of all dues.
-    vehicle_ids = await session.scalars(
-        select(Vehicle.id).where(Vehicle.fleet_no.startswith(identifier, autoescape=True))
-    )
-    if matching_ids := vehicle_ids.all():
-        conditions.append(Fare.vehicle_id.in_(matching_ids))
-    route_ids = await session.scalars(select(Route.id).where(func.upper(Route.code) == identifier))
-    if matching_ids := route_ids.all():
-        trip_matches = exists().where(Trip.id == Fare.trip_id, Trip.route_id.in_(matching_ids))
-        conditions.append(trip_matches.correlate(Fare))
-    return or_(*conditions)
 
 
 async def _build_driver_condition(
@@ -63,7 +40,7 @@ async def build_due_conditions(
     if not principal.is_dispatcher:
         conditions.append(await _build_driver_condition(session, principal, due_filter))
     if due_filter.search:
-        conditions.append(await build_search_condition(session, due_filter.search))
+        conditions.append(await build_fare_search(session, due_filter.search))
     if due_filter.bucket is not None:
         conditions.append(is_in_bucket(due_filter.bucket, now))
     if due_filter.is_overdue:

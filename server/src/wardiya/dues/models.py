@@ -15,11 +15,26 @@ class Settlement(Entity):
     """Never updated or deleted: an undo adds a SettlementReversal."""
 
     __tablename__ = "settlements"
-    __table_args__ = (Index(None, "settled_at", "id"),)
+    __table_args__ = (
+        Index(None, "settled_at", "id"),
+        Index(
+            "ix_settlements_account_trigrams",
+            "account_keys",
+            postgresql_using="gin",
+            postgresql_ops={"account_keys": "gin_trgm_ops"},
+        ),
+        Index(None, "vehicle_ids", postgresql_using="gin"),
+        Index(None, "route_ids", postgresql_using="gin"),
+    )
 
     dispatcher_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     settled_at: Mapped[datetime]
     receipt_number: Mapped[str | None] = mapped_column(index=True)
+    # Copied from the fares, which cannot change while settled, so that a search needs no join.
+    account_keys: Mapped[str]
+    """Separated by spaces, which no key contains."""
+    vehicle_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    route_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
 
 
 class SettlementFare(Base):

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.clock import get_now
@@ -13,15 +13,15 @@ from wardiya.core.database import load_entity
 from wardiya.core.errors import ConflictError
 from wardiya.core.idempotency import claim_local_id
 from wardiya.core.pagination import Page, PageRequest, fetch_page
-from wardiya.core.text import normalize_identifier
 from wardiya.dues.events import emit_dues_updated
-from wardiya.dues.filters import build_search_condition
 from wardiya.dues.history import add_account_events
 from wardiya.dues.locking import IS_REVERSED, lock_dues, lock_fares
 from wardiya.dues.models import AccountEventKind, Settlement, SettlementFare, SettlementReversal
 from wardiya.dues.notification_fares import recount_fares
 from wardiya.dues.schemas import AccountLabel, ReversalCreate, SettlementCreate, SettlementResponse
-from wardiya.fares.models import IS_POSTPAID, Fare, FareStatus
+from wardiya.dues.search import build_settlement_search
+from wardiya.fares.models import Fare, FareStatus
+from wardiya.trips.models import Trip
 from wardiya.users.models import Principal, User
 
 
@@ -65,11 +65,17 @@ async def _create_settlement(
     session: AsyncSession, dispatcher: Principal, settlement_id: UUID, body: SettlementCreate
 ) -> None:
     fares = await lock_dues(session, body.fare_ids)
+    route_ids = await session.scalars(
+        select(Trip.route_id).where(Trip.id.in_({fare.trip_id for fare in fares})).distinct()
+    )
     settlement = Settlement(
         id=settlement_id,
         dispatcher_id=dispatcher.id,
         settled_at=get_now(),
         receipt_number=body.receipt_number,
+        account_keys=" ".join(sorted({fare.account_key for fare in fares if fare.account_key})),
+        vehicle_ids=list({fare.vehicle_id for fare in fares}),
+        route_ids=list(route_ids),
     )
     session.add(settlement)
     await session.flush()
@@ -133,27 +139,12 @@ async def reverse_settlement(
     return reversal
 
 
-async def _build_settlement_condition(session: AsyncSession, search: str) -> ColumnElement[bool]:
-    """Match settlements by their receipt number or by one of their fares."""
-    has_matching_fare = exists().where(
-        SettlementFare.settlement_id == Settlement.id,
-        SettlementFare.fare_id == Fare.id,
-        IS_POSTPAID,
-        await build_search_condition(session, search),
-    )
-    has_receipt_number = Settlement.receipt_number == normalize_identifier(search)
-    # Under an OR, PostgreSQL cannot plan the EXISTS as a join and tests every settlement.
-    if await session.scalar(select(exists().where(has_receipt_number))):
-        return or_(has_receipt_number, has_matching_fare)
-    return has_matching_fare
-
-
 async def list_settlements(
     session: AsyncSession, search: str | None, page: PageRequest
 ) -> Page[SettlementResponse]:
     statement = select(Settlement).where(~IS_REVERSED)
     if search:
-        statement = statement.where(await _build_settlement_condition(session, search))
+        statement = statement.where(await build_settlement_search(session, search))
     rows, next_cursor = await fetch_page(
         session, statement, [Settlement.settled_at, Settlement.id], page, descending=True
     )

@@ -3,7 +3,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, and_, literal_column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, and_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wardiya.core.models import Entity
@@ -51,8 +51,7 @@ class Fare(Entity):
     """The highest reminder level that was sent: 0 (none), 1, 3, 7 or 30."""
 
 
-# A bound parameter would keep prepared statements from using the partial indexes below.
-IS_DUE = and_(Fare.status == literal_column("'pending'"), Fare.voided_at.is_(None))
+IS_DUE = and_(Fare.status == FareStatus.PENDING, Fare.voided_at.is_(None))
 IS_POSTPAID = Fare.account_key.is_not(None)
 
 Index(
@@ -73,7 +72,6 @@ Index("ix_fares_due_level", Fare.notified_age_days, Fare.created_at, postgresql_
 Index("ix_fares_due_vehicle", Fare.vehicle_id, postgresql_where=IS_DUE)
 Index("ix_fares_due_driver", Fare.driver_id, postgresql_where=IS_DUE)
 Index("ix_fares_postpaid_driver", Fare.driver_id, Fare.created_at, postgresql_where=IS_POSTPAID)
-Index("ix_fares_postpaid_vehicle", Fare.vehicle_id, postgresql_where=IS_POSTPAID)
 Index(
     "ix_fares_postpaid_account_trigrams",
     Fare.account_key,

@@ -99,16 +99,25 @@ async def fetch_pending_messages(
     counts = select(func.count().filter(_IS_UNREAD), func.count().filter(_IS_UNACKNOWLEDGED))
     statement = counts.add_columns(func.count()).where(is_pending)
     unread_count, unacknowledged_count, total_count = (await session.execute(statement)).one()
-    rows = await session.execute(
-        _SELECT_WITH_RECEIPTS.where(is_pending)
+    # The receipts are limited first, so that only the listed messages are joined.
+    listed = (
+        select(MessageReceipt)
+        .where(is_pending)
         .order_by(MessageReceipt.requires_ack.desc(), MessageReceipt.message_seq.desc())
         .limit(MAX_PENDING_MESSAGE_COUNT)
+        .subquery()
+    )
+    rows = await session.execute(
+        select(Message, listed.c.read_at, listed.c.ack_at)
+        .join(listed, listed.c.message_id == Message.id)
+        .options(*CONTENT_OPTIONS)
+        .order_by(Message.seq)
     )
     return PendingMessagesResponse(
         unread_count=unread_count,
         unacknowledged_count=unacknowledged_count,
         total_count=total_count,
-        messages=sorted(_build_responses(rows.all()), key=lambda message: message.seq),
+        messages=_build_responses(rows.all()),
     )
 
 

@@ -13,8 +13,9 @@ from wardiya.routes.schemas import RouteVersionResponse
 from wardiya.shifts.models import Shift, ShiftStatus
 from wardiya.shifts.queries import SHIFT_RESPONSE_OPTIONS, find_closed_shift, find_current_shift
 from wardiya.shifts.schemas import ShiftResponse
+from wardiya.trips.loads import IS_COUNT_EFFECTIVE
 from wardiya.trips.models import PassengerCount, StopEvent, Trip
-from wardiya.trips.queries import IS_COUNT_EFFECTIVE, SHIFT_TRIP_COUNT, TRIP_LOAD
+from wardiya.trips.queries import SHIFT_TRIP_COUNT
 from wardiya.trips.schemas import (
     ShiftDetailResponse,
     TodayResponse,
@@ -40,7 +41,6 @@ def _select_trip_children(
 # A shift has hundreds of events and counts, and JSON arrays load faster than as many rows.
 _SELECT_TRIPS = select(
     Trip,
-    TRIP_LOAD,
     _select_trip_children(StopEvent, StopEvent.seq),
     _select_trip_children(PassengerCount, PassengerCount.recorded_at, IS_COUNT_EFFECTIVE),
 ).order_by(Trip.seq)
@@ -51,11 +51,11 @@ async def fetch_trips(session: AsyncSession, condition: ColumnElement[bool]) -> 
     return [
         TripResponse(
             **dict(TripStateResponse.model_validate(trip)),
-            load=load,
+            load=trip.load,
             stop_events=stop_events or [],
             counts=counts or [],
         )
-        for trip, load, stop_events, counts in rows
+        for trip, stop_events, counts in rows
     ]
 
 

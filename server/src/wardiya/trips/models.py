@@ -32,6 +32,8 @@ class Trip(Entity):
     actual_start: Mapped[datetime | None]
     actual_end: Mapped[datetime | None]
     delay_sec: Mapped[int] = mapped_column(default=0)
+    load: Mapped[int] = mapped_column(default=0, server_default="0")
+    """Passengers on board. `update_trip_loads` derives it from the counts."""
     status: Mapped[TripStatus] = mapped_column(default=TripStatus.SCHEDULED)
 
     shift: Mapped[Shift] = relationship(lazy="raise")

@@ -14,6 +14,7 @@ from wardiya.core.parameters import bind_array, bind_rows
 from wardiya.routes.models import Stop
 from wardiya.shifts.recording import clamp_recorded_at, flag_if_closed
 from wardiya.trips.events import emit_trip_updated
+from wardiya.trips.loads import update_trip_loads
 from wardiya.trips.models import PassengerCount, StopEvent, Trip
 from wardiya.trips.schemas import ArrivalCreate, PassengerCountCreate
 from wardiya.trips.transitions import check_trip_started
@@ -154,4 +155,5 @@ async def create_passenger_counts(
         flag_if_closed(session, shift)
     session.add_all(counts.values())
     await session.flush()
+    await update_trip_loads(session, trips)
     return counts

@@ -28,7 +28,6 @@ from wardiya.routes.models import Route, RouteVersion, Stop
 from wardiya.shifts.models import Shift, ShiftStatus
 from wardiya.tracking.models import LatestPosition
 from wardiya.trips.models import Trip, TripStatus
-from wardiya.trips.queries import TRIP_LOAD
 from wardiya.users.models import Role, User
 from wardiya.vehicles.models import Vehicle
 
@@ -50,7 +49,7 @@ _CURRENT_TRIP = (
         Trip.status.label("trip_status"),
         Trip.planned_start.label("trip_planned_start"),
         Trip.delay_sec,
-        TRIP_LOAD.label("load"),
+        Trip.load,
     )
     .where(Trip.id == _CURRENT_TRIP_ID)
     .limit(1)

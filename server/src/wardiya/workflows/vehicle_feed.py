@@ -2,11 +2,10 @@
 
 import math
 from datetime import timedelta
-from typing import Any
 from zoneinfo import ZoneInfo
 
 from google.transit.gtfs_realtime_pb2 import FeedHeader, FeedMessage, VehiclePosition
-from sqlalchemy import Row, Text, cast, select
+from sqlalchemy import RowMapping, Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.clock import get_now
@@ -14,7 +13,6 @@ from wardiya.routes.models import Route
 from wardiya.shifts.models import Shift, ShiftStatus
 from wardiya.tracking.models import LatestPosition
 from wardiya.trips.models import Trip, TripStatus
-from wardiya.trips.queries import TRIP_LOAD
 from wardiya.vehicles.models import Vehicle
 
 MAX_POSITION_AGE = timedelta(minutes=5)
@@ -35,7 +33,7 @@ _SELECT_RUNNING_TRIPS = (
         cast(Trip.id, Text),
         Trip.external_trip_id,
         Trip.planned_start,
-        TRIP_LOAD.label("load"),
+        Trip.load,
         cast(Trip.route_id, Text),
         Route.gtfs_route_id,
         Route.gtfs_direction_id,
@@ -58,30 +56,34 @@ _SELECT_RUNNING_TRIPS = (
 )
 
 
-def _describe_trip(row: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> dict[str, object]:
-    start = row.planned_start.astimezone(time_zone)
+def _describe_trip(row: RowMapping, time_zone: ZoneInfo) -> dict[str, object]:
+    start = row["planned_start"].astimezone(time_zone)
     return {
-        "trip_id": row.external_trip_id or row.id,
-        "route_id": row.gtfs_route_id or row.route_id,
-        "direction_id": row.gtfs_direction_id,
-        "start_date": f"{start:%Y%m%d}",
-        "start_time": f"{start:%H:%M:%S}",
+        "trip_id": row["external_trip_id"] or row["id"],
+        "route_id": row["gtfs_route_id"] or row["route_id"],
+        "direction_id": row["gtfs_direction_id"],
+        "start_date": start.date().isoformat().replace("-", ""),
+        "start_time": start.time().isoformat("seconds"),
     }
 
 
-def _describe_vehicle(row: Row[*tuple[Any, ...]], time_zone: ZoneInfo) -> dict[str, object]:
+def _describe_vehicle(row: RowMapping, time_zone: ZoneInfo) -> dict[str, object]:
     # Rounded up, so that only a bus without passengers is empty.
-    percentage = math.ceil(100 * row.load / row.capacity)
+    percentage = math.ceil(100 * row["load"] / row["capacity"])
     return {
         "trip": _describe_trip(row, time_zone),
-        "vehicle": {"id": row.vehicle_id, "label": row.fleet_no, "license_plate": row.plate},
-        "position": {
-            "latitude": row.lat,
-            "longitude": row.lng,
-            "bearing": row.heading,
-            "speed": row.speed_mps,
+        "vehicle": {
+            "id": row["vehicle_id"],
+            "label": row["fleet_no"],
+            "license_plate": row["plate"],
         },
-        "timestamp": int(row.recorded_at.timestamp()),
+        "position": {
+            "latitude": row["lat"],
+            "longitude": row["lng"],
+            "bearing": row["heading"],
+            "speed": row["speed_mps"],
+        },
+        "timestamp": int(row["recorded_at"].timestamp()),
         "occupancy_percentage": percentage,
         "occupancy_status": next(status for low, status in _OCCUPANCY_BANDS if percentage >= low),
     }
@@ -98,6 +100,9 @@ async def build_vehicle_feed(session: AsyncSession, time_zone: ZoneInfo) -> byte
             incrementality=FeedHeader.FULL_DATASET,
             timestamp=int(now.timestamp()),
         ),
-        entity=[{"id": row.id, "vehicle": _describe_vehicle(row, time_zone)} for row in rows],
+        entity=[
+            {"id": row["id"], "vehicle": _describe_vehicle(row, time_zone)}
+            for row in rows.mappings()
+        ],
     )
     return bytes(feed.SerializeToString())

@@ -1,0 +1,66 @@
+"""The search of dues and settlements: part of an account, start of a fleet number, route code."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, exists, false, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from wardiya.core.text import normalize_identifier
+from wardiya.dues.models import Settlement
+from wardiya.fares.accounts import build_account_key
+from wardiya.fares.models import Fare
+from wardiya.routes.models import Route
+from wardiya.trips.models import Trip
+from wardiya.vehicles.models import Vehicle
+
+
+@dataclass(frozen=True)
+class _SearchTerms:
+    identifier: str
+    account_key: str
+    vehicle_ids: list[UUID]
+    route_ids: list[UUID]
+
+
+async def _resolve_search(session: AsyncSession, search: str) -> _SearchTerms:
+    """Resolving the ids first keeps the alternatives that cannot match out of the main query."""
+    identifier = normalize_identifier(search)
+    vehicle_ids = await session.scalars(
+        select(Vehicle.id).where(Vehicle.fleet_no.startswith(identifier, autoescape=True))
+    )
+    route_ids = await session.scalars(select(Route.id).where(func.upper(Route.code) == identifier))
+    return _SearchTerms(identifier, build_account_key(search), list(vehicle_ids), list(route_ids))
+
+
+def _contains_key(column: SQLColumnExpression[str | None], account_key: str) -> ColumnElement[bool]:
+    # With LIKE, PostgreSQL would read the whole trigram index for a text that has no trigram.
+    if len(account_key) < 3:
+        return func.strpos(column, account_key) > 0
+    return column.contains(account_key, autoescape=True)
+
+
+async def build_fare_search(session: AsyncSession, search: str) -> ColumnElement[bool]:
+    terms = await _resolve_search(session, search)
+    conditions: list[ColumnElement[bool]] = [false()]
+    if terms.account_key:
+        conditions.append(_contains_key(Fare.account_key, terms.account_key))
+    if terms.vehicle_ids:
+        conditions.append(Fare.vehicle_id.in_(terms.vehicle_ids))
+    if terms.route_ids:
+        trip_matches = exists().where(Trip.id == Fare.trip_id, Trip.route_id.in_(terms.route_ids))
+        conditions.append(trip_matches.correlate(Fare))
+    return or_(*conditions)
+
+
+async def build_settlement_search(session: AsyncSession, search: str) -> ColumnElement[bool]:
+    """Match settlements by their receipt number or by one of their fares."""
+    terms = await _resolve_search(session, search)
+    conditions = [Settlement.receipt_number == terms.identifier]
+    if terms.account_key:
+        conditions.append(_contains_key(Settlement.account_keys, terms.account_key))
+    if terms.vehicle_ids:
+        conditions.append(Settlement.vehicle_ids.overlap(terms.vehicle_ids))
+    if terms.route_ids:
+        conditions.append(Settlement.route_ids.overlap(terms.route_ids))
+    return or_(*conditions)
