@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from wardiya.core import batching
 from wardiya.core.batching import Batcher
 
 
@@ -62,3 +63,20 @@ async def test_cancelled_caller_does_not_cancel_the_batch():
     first_call.cancel()
 
     assert await second_call == [1, 2]
+
+
+async def test_stalled_batch_does_not_block_the_next(monkeypatch):
+    monkeypatch.setattr(batching, "STALL_TIMEOUT_SEC", 0)
+    may_finish = asyncio.Event()
+
+    async def stall_first_item(items):
+        if items == [1]:
+            await may_finish.wait()
+        return items
+
+    batcher = Batcher(stall_first_item, batch_size=1)
+    stalled_task = batcher.add_items([1])
+
+    assert await asyncio.wait_for(batcher.process_items([2]), 10) == [2]
+    may_finish.set()
+    assert await stalled_task == [1]

@@ -7,6 +7,9 @@ from typing import Generic, TypeVar
 ItemT = TypeVar("ItemT")
 OutputT = TypeVar("OutputT")
 
+# After this long the next batch starts anyway, so that one dead connection stalls no other.
+STALL_TIMEOUT_SEC = 1
+
 
 class Batcher(Generic[ItemT, OutputT]):
     """Runs one batch at a time. Items that are added meanwhile form the next, so no timer waits."""
@@ -36,4 +39,6 @@ class Batcher(Generic[ItemT, OutputT]):
         async with self._lock:
             if items is self._open_items:
                 self._open_task = None
-            return await self._process_batch(items)
+            task = asyncio.ensure_future(self._process_batch(items))
+            await asyncio.wait([task], timeout=STALL_TIMEOUT_SEC)
+        return await task
