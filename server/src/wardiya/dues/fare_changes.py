@@ -1,5 +1,7 @@
 """What recording and voiding a post-paid fare does to dues."""
 
+from collections.abc import Mapping
+
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,16 +13,13 @@ from wardiya.fares.models import Fare, FareMethod
 from wardiya.users.models import Principal
 
 
-async def handle_fare_change(session: AsyncSession, principal: Principal, fare: Fare) -> None:
-    """Call after `principal` has recorded or voided `fare`. A repeated void adds nothing."""
-    if fare.method is not FareMethod.POSTPAID:
-        return
+async def _record_void(session: AsyncSession, principal: Principal, fare: Fare) -> None:
     is_void_recorded = exists().where(
         AccountEvent.account_key == fare.account_key,
         AccountEvent.kind == AccountEventKind.VOIDED,
         AccountEvent.fare_ids.contains([fare.id]),
     )
-    if fare.voided_at is not None and not await session.scalar(select(is_void_recorded)):
+    if not await session.scalar(select(is_void_recorded)):
         add_account_events(
             session,
             AccountEventKind.VOIDED,
@@ -30,4 +29,13 @@ async def handle_fare_change(session: AsyncSession, principal: Principal, fare: 
             note=fare.void_reason,
         )
         await recount_fares(session, [fare], are_due=False)
-    await emit_dues_updated(session, [fare])
+
+
+async def handle_fare_changes(session: AsyncSession, authors: Mapping[Fare, Principal]) -> None:
+    """Call after each fare's author has recorded or voided it. A repeated void adds nothing."""
+    postpaid_fares = [fare for fare in authors if fare.method is FareMethod.POSTPAID]
+    for fare in postpaid_fares:
+        if fare.voided_at is not None:
+            await _record_void(session, authors[fare], fare)
+    if postpaid_fares:
+        await emit_dues_updated(session, postpaid_fares)

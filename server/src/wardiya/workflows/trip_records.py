@@ -13,7 +13,7 @@ from wardiya.core.group_commit import GroupCommitter
 from wardiya.core.idempotency import ClaimRequest, claim_local_ids
 from wardiya.core.models import Entity
 from wardiya.core.schemas import QueuedBody
-from wardiya.dues.fare_changes import handle_fare_change
+from wardiya.dues.fare_changes import handle_fare_changes
 from wardiya.fares.models import Fare
 from wardiya.fares.schemas import FareCreate
 from wardiya.fares.service import FareWrite, create_fares
@@ -82,8 +82,7 @@ async def _record_fares(session: AsyncSession, writes: list[FareWrite]) -> dict[
     fare_ids = {write: write.record_id for write in writes}
     repeats = await _claim_writes(session, "fare.create", fare_ids)
     fares = await create_fares(session, [write for write in writes if write not in repeats])
-    for write, fare in fares.items():
-        await handle_fare_change(session, write.driver, fare)
+    await handle_fare_changes(session, {fare: write.driver for write, fare in fares.items()})
     return fares | await _load_originals(session, Fare, repeats)
 
 
