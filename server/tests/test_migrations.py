@@ -29,7 +29,7 @@ def upgrade_from_first_release(settings):
     return upgrade_database
 
 
-@pytest.mark.parametrize("search", ["AC-102", "B-7", "2140", "C09"])
+@pytest.mark.parametrize("search", ["AC-102", "B-7", "02", "7", "2140", "C09"])
 async def test_upgrade_keeps_settlements_searchable(
     upgrade_from_first_release, factory, dispatcher_client, search
 ):

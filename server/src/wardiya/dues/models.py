@@ -3,7 +3,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Uuid, text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -23,6 +23,7 @@ class Settlement(Entity):
             postgresql_using="gin",
             postgresql_ops={"account_keys": "gin_trgm_ops"},
         ),
+        Index(None, "short_substrings", postgresql_using="gin"),
         Index(None, "vehicle_ids", postgresql_using="gin"),
         Index(None, "route_ids", postgresql_using="gin"),
     )
@@ -33,6 +34,8 @@ class Settlement(Entity):
     # Copied from the fares, which cannot change while settled, so that a search needs no join.
     account_keys: Mapped[str]
     """Separated by spaces, which no key contains."""
+    short_substrings: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    """Every part of one or two characters of the account keys."""
     vehicle_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     route_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
 

@@ -1,9 +1,10 @@
 """The search of dues and settlements: part of an account, start of a fleet number, route code."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, exists, false, func, or_, select
+from sqlalchemy import ColumnElement, exists, false, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.text import normalize_identifier
@@ -13,6 +14,8 @@ from wardiya.fares.models import Fare
 from wardiya.routes.models import Route
 from wardiya.trips.models import Trip
 from wardiya.vehicles.models import Vehicle
+
+TRIGRAM_LENGTH = 3
 
 
 @dataclass(frozen=True)
@@ -33,18 +36,26 @@ async def _resolve_search(session: AsyncSession, search: str) -> _SearchTerms:
     return _SearchTerms(identifier, build_account_key(search), list(vehicle_ids), list(route_ids))
 
 
-def _contains_key(column: SQLColumnExpression[str | None], account_key: str) -> ColumnElement[bool]:
-    # With LIKE, PostgreSQL would read the whole trigram index for a text that has no trigram.
-    if len(account_key) < 3:
-        return func.strpos(column, account_key) > 0
-    return column.contains(account_key, autoescape=True)
+def list_short_substrings(account_keys: Iterable[str]) -> list[str]:
+    """Return the parts of `account_keys` that a trigram index cannot find."""
+    return sorted(
+        {
+            key[start : start + length]
+            for key in account_keys
+            for start in range(len(key))
+            for length in range(1, TRIGRAM_LENGTH)
+        }
+    )
 
 
 async def build_fare_search(session: AsyncSession, search: str) -> ColumnElement[bool]:
     terms = await _resolve_search(session, search)
     conditions: list[ColumnElement[bool]] = [false()]
-    if terms.account_key:
-        conditions.append(_contains_key(Fare.account_key, terms.account_key))
+    if len(terms.account_key) >= TRIGRAM_LENGTH:
+        conditions.append(Fare.account_key.contains(terms.account_key, autoescape=True))
+    elif terms.account_key:
+        # With LIKE, PostgreSQL would read the whole trigram index, which has settled fares too.
+        conditions.append(func.strpos(Fare.account_key, terms.account_key) > 0)
     if terms.vehicle_ids:
         conditions.append(Fare.vehicle_id.in_(terms.vehicle_ids))
     if terms.route_ids:
@@ -57,8 +68,10 @@ async def build_settlement_search(session: AsyncSession, search: str) -> ColumnE
     """Match settlements by their receipt number or by one of their fares."""
     terms = await _resolve_search(session, search)
     conditions = [Settlement.receipt_number == terms.identifier]
-    if terms.account_key:
-        conditions.append(_contains_key(Settlement.account_keys, terms.account_key))
+    if len(terms.account_key) >= TRIGRAM_LENGTH:
+        conditions.append(Settlement.account_keys.contains(terms.account_key, autoescape=True))
+    elif terms.account_key:
+        conditions.append(Settlement.short_substrings.contains([terms.account_key]))
     if terms.vehicle_ids:
         conditions.append(Settlement.vehicle_ids.overlap(terms.vehicle_ids))
     if terms.route_ids:

@@ -19,7 +19,7 @@ from wardiya.dues.locking import IS_REVERSED, lock_dues, lock_fares
 from wardiya.dues.models import AccountEventKind, Settlement, SettlementFare, SettlementReversal
 from wardiya.dues.notification_fares import recount_fares
 from wardiya.dues.schemas import AccountLabel, ReversalCreate, SettlementCreate, SettlementResponse
-from wardiya.dues.search import build_settlement_search
+from wardiya.dues.search import build_settlement_search, list_short_substrings
 from wardiya.fares.models import Fare, FareStatus
 from wardiya.trips.models import Trip
 from wardiya.users.models import Principal, User
@@ -65,6 +65,7 @@ async def _create_settlement(
     session: AsyncSession, dispatcher: Principal, settlement_id: UUID, body: SettlementCreate
 ) -> None:
     fares = await lock_dues(session, body.fare_ids)
+    account_keys = sorted({fare.account_key for fare in fares if fare.account_key})
     route_ids = await session.scalars(
         select(Trip.route_id).where(Trip.id.in_({fare.trip_id for fare in fares})).distinct()
     )
@@ -73,7 +74,8 @@ async def _create_settlement(
         dispatcher_id=dispatcher.id,
         settled_at=get_now(),
         receipt_number=body.receipt_number,
-        account_keys=" ".join(sorted({fare.account_key for fare in fares if fare.account_key})),
+        account_keys=" ".join(account_keys),
+        short_substrings=list_short_substrings(account_keys),
         vehicle_ids=list({fare.vehicle_id for fare in fares}),
         route_ids=list(route_ids),
     )
