@@ -17,10 +17,6 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
   findNodeHandle: () => 1,
 }));
 jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
-// The test renderer has no native views, and a sheet warns when its scroll view has no handle.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
-  findNodeHandle: () => 1,
-}));
 
 // The bottom sheet passes dependency arrays for the browser, and Reanimated warns about each one.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

@@ -175,3 +175,30 @@ test('a dispatcher reminds, pauses, corrects, settles, undoes and voids', async 
   await submitSheet('Reason', 'Did not ride', 'Void');
   await expect(phone.getText('This account owes nothing.')).toBeVisible();
 });
+
+test('a pressed notification is not covered by an open sheet', async ({
+  phone,
+  server,
+}) => {
+  const { driverApi, trip } = await startFirstTrip(server);
+  await driverApi.post('/fares', {
+    body: {
+      localId: 'fare-1',
+      tripId: trip.id,
+      method: 'postpaid',
+      amount: '5',
+      accountRef: 'AC-102',
+    },
+  });
+  await phone.signIn(DISPATCHER_STAFF_ID);
+  await phone.openTab('Shifts');
+  await phone.getButton('Choose a date').click();
+  await expect(phone.page.getByRole('dialog')).toBeVisible();
+  await server.postControl('dues/age');
+  await expect.poll(() => getTrayTexts(phone)).toHaveLength(1);
+
+  await pressTrayNotification(phone);
+
+  await expect(phone.getText('from your notification')).toBeVisible();
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+});

@@ -4,8 +4,10 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
+  useContext,
   useEffect,
   useEffectEvent,
   useRef,
@@ -52,6 +54,12 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  const navigation = useContext(NavigationContext);
+  const closeOnBlur = useEffectEvent(() => {
+    if (isOpen && !isPersistent) {
+      onClose();
+    }
+  });
   const closeOnBackPress = useEffectEvent(() => {
     onClose();
     return true;
@@ -77,6 +85,12 @@ export function Sheet({
       }
     };
   }, [isOpen]);
+
+  // A pressed notification opens another screen, which the sheet would cover.
+  useEffect(
+    () => navigation?.addListener('blur', () => closeOnBlur()),
+    [navigation],
+  );
 
   function handleDismiss(): void {
     // Still set when a swipe or the backdrop dismissed the sheet.
