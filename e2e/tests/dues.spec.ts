@@ -5,6 +5,7 @@ import {
   DRIVER_STAFF_ID,
   startFirstTrip,
 } from '../support/scenarios';
+import type { TestServer } from '../support/server';
 
 async function openPostpaidForm(driverPhone: Phone): Promise<void> {
   await driverPhone.getButton('Add fare').click();
@@ -28,6 +29,19 @@ async function openTrip(driverPhone: Phone): Promise<void> {
 async function openDues(dispatcherPhone: Phone): Promise<void> {
   await dispatcherPhone.signIn(DISPATCHER_STAFF_ID);
   await dispatcherPhone.openTab('Dues');
+}
+
+async function createDue(server: TestServer): Promise<void> {
+  const { driverApi, trip } = await startFirstTrip(server);
+  await driverApi.post('/fares', {
+    body: {
+      localId: 'fare-1',
+      tripId: trip.id,
+      method: 'postpaid',
+      amount: '5',
+      accountRef: 'AC-102',
+    },
+  });
 }
 
 function getTrayTexts({ page }: Phone): Promise<string[]> {
@@ -130,16 +144,7 @@ test('a dispatcher reminds, pauses, corrects, settles, undoes and voids', async 
   phone,
   server,
 }) => {
-  const { driverApi, trip } = await startFirstTrip(server);
-  await driverApi.post('/fares', {
-    body: {
-      localId: 'fare-1',
-      tripId: trip.id,
-      method: 'postpaid',
-      amount: '5',
-      accountRef: 'AC-102',
-    },
-  });
+  await createDue(server);
   await openDues(phone);
   await phone.getText('AC-102').click();
 
@@ -180,16 +185,7 @@ test('a pressed notification is not covered by an open sheet', async ({
   phone,
   server,
 }) => {
-  const { driverApi, trip } = await startFirstTrip(server);
-  await driverApi.post('/fares', {
-    body: {
-      localId: 'fare-1',
-      tripId: trip.id,
-      method: 'postpaid',
-      amount: '5',
-      accountRef: 'AC-102',
-    },
-  });
+  await createDue(server);
   await phone.signIn(DISPATCHER_STAFF_ID);
   await phone.openTab('Shifts');
   await phone.getButton('Choose a date').click();
