@@ -95,6 +95,7 @@ async def test_bucket_filter_totals_only_that_bucket(factory, past_trip, dispatc
     ("search", "expected_keys"),
     [
         ("c-١٠", ["AC102"]),
+        ("02", ["AC102"]),
         ("214", ["AC102"]),
         ("f55", ["شركة7"]),
         ("شركة", ["شركة7"]),

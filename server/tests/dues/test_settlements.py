@@ -17,6 +17,7 @@ from tests.support.dues import (
 )
 from tests.support.factories import build_queued_payload
 from wardiya.core.clock import get_now
+from wardiya.dues import search as dues_search
 from wardiya.notifications.models import Notification
 
 
@@ -201,3 +202,13 @@ async def test_search_matches_each_account_of_a_settlement_separately(
     settlements = await fetch_items(dispatcher_client, "/settlements", search=search)
 
     assert len(settlements) == expected_count
+
+
+async def test_search_with_many_matches_lists_only_those(
+    settlement, factory, past_trip, dispatcher_client, monkeypatch
+):
+    monkeypatch.setattr(dues_search, "MIN_COMMON_MATCH_COUNT", 1)
+    other_due = await create_due(factory, past_trip, account_ref="B-7")
+    await post_settlement(dispatcher_client, other_due)
+
+    assert await fetch_items(dispatcher_client, "/settlements", search="AC") == [settlement]

@@ -9,7 +9,7 @@ from wardiya.core.errors import ForbiddenError
 from wardiya.dues.ageing import is_in_bucket, is_overdue
 from wardiya.dues.models import AccountPause, NotificationFare
 from wardiya.dues.schemas import DueFilter
-from wardiya.dues.search import build_fare_search
+from wardiya.dues.search import build_due_search
 from wardiya.fares.models import IS_DUE, Fare
 from wardiya.shifts.queries import find_current_shift
 from wardiya.users.models import Principal
@@ -40,7 +40,7 @@ async def build_due_conditions(
     if not principal.is_dispatcher:
         conditions.append(await _build_driver_condition(session, principal, due_filter))
     if due_filter.search:
-        conditions.append(await build_fare_search(session, due_filter.search))
+        conditions.append(await build_due_search(session, due_filter.search))
     if due_filter.bucket is not None:
         conditions.append(is_in_bucket(due_filter.bucket, now))
     if due_filter.is_overdue:

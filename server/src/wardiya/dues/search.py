@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, false, func, or_, select
+from sqlalchemy import ColumnElement, any_, exists, false, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from wardiya.core.text import normalize_identifier
@@ -16,6 +16,7 @@ from wardiya.trips.models import Trip
 from wardiya.vehicles.models import Vehicle
 
 TRIGRAM_LENGTH = 3
+MIN_COMMON_MATCH_COUNT = 2000
 
 
 @dataclass(frozen=True)
@@ -48,7 +49,7 @@ def list_short_substrings(account_keys: Iterable[str]) -> list[str]:
     )
 
 
-async def build_fare_search(session: AsyncSession, search: str) -> ColumnElement[bool]:
+async def build_due_search(session: AsyncSession, search: str) -> ColumnElement[bool]:
     terms = await _resolve_search(session, search)
     conditions: list[ColumnElement[bool]] = [false()]
     if len(terms.account_key) >= TRIGRAM_LENGTH:
@@ -76,4 +77,10 @@ async def build_settlement_search(session: AsyncSession, search: str) -> ColumnE
         conditions.append(Settlement.vehicle_ids.overlap(terms.vehicle_ids))
     if terms.route_ids:
         conditions.append(Settlement.route_ids.overlap(terms.route_ids))
-    return or_(*conditions)
+    # For one page, PostgreSQL reads from the newest settlement until it has enough matches. That is
+    # every row when the matches are rare, so those are collected from the indexes instead.
+    match_ids = select(Settlement.id).where(or_(*conditions)).correlate(None)
+    sample = match_ids.limit(MIN_COMMON_MATCH_COUNT).subquery()
+    if await session.scalar(select(func.count()).select_from(sample)) == MIN_COMMON_MATCH_COUNT:
+        return or_(*conditions)
+    return Settlement.id == any_(func.array(match_ids.scalar_subquery()))

@@ -65,7 +65,7 @@ Index(
     "ix_fares_due_age",
     Fare.created_at,
     Fare.id,
-    postgresql_include=["amount"],
+    postgresql_include=["amount", "account_key"],
     postgresql_where=IS_DUE,
 )
 Index("ix_fares_due_level", Fare.notified_age_days, Fare.created_at, postgresql_where=IS_DUE)
