@@ -65,7 +65,14 @@ Index(
     "ix_fares_due_age",
     Fare.created_at,
     Fare.id,
-    postgresql_include=["amount", "account_key"],
+    postgresql_include=["amount"],
+    postgresql_where=IS_DUE,
+)
+# For a search that is too short for trigrams. Widening the index above would slow the summary.
+Index(
+    "ix_fares_due_age_account",
+    Fare.created_at,
+    postgresql_include=["id", "account_key"],
     postgresql_where=IS_DUE,
 )
 Index("ix_fares_due_level", Fare.notified_age_days, Fare.created_at, postgresql_where=IS_DUE)

@@ -23,17 +23,6 @@ _FILL_COLUMNS = """
 """
 
 
-def _recreate_due_age_index(included_columns: list[str]) -> None:
-    op.drop_index("ix_fares_due_age", "fares")
-    op.create_index(
-        "ix_fares_due_age",
-        "fares",
-        ["created_at", "id"],
-        postgresql_include=included_columns,
-        postgresql_where="status = 'pending' AND voided_at IS NULL",
-    )
-
-
 def upgrade() -> None:
     op.add_column("settlements", sa.Column("account_keys", sa.Text()))
     for name, item_type in _ARRAY_ITEM_TYPES.items():
@@ -51,12 +40,18 @@ def upgrade() -> None:
     for name in _ARRAY_ITEM_TYPES:
         op.create_index(f"ix_settlements_{name}", "settlements", [name], postgresql_using="gin")
     op.drop_index("ix_fares_postpaid_vehicle", "fares")
-    _recreate_due_age_index(["amount", "account_key"])
+    op.create_index(
+        "ix_fares_due_age_account",
+        "fares",
+        ["created_at"],
+        postgresql_include=["id", "account_key"],
+        postgresql_where="status = 'pending' AND voided_at IS NULL",
+    )
     op.execute("ANALYZE settlements")
 
 
 def downgrade() -> None:
-    _recreate_due_age_index(["amount"])
+    op.drop_index("ix_fares_due_age_account", "fares")
     op.create_index(
         "ix_fares_postpaid_vehicle",
         "fares",
